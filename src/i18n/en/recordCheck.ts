@@ -1,0 +1,1 @@
+export const recordCheck = {} as const;

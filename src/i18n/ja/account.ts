@@ -1,0 +1,4 @@
+import type { Catalog } from '../Catalog';
+import type { account as english } from '../en/account';
+
+export const account: Catalog<typeof english> = {};

@@ -1,0 +1,4 @@
+import type { Catalog } from '../Catalog';
+import type { exportRecords as english } from '../en/exportRecords';
+
+export const exportRecords: Catalog<typeof english> = {};

@@ -1,0 +1,4 @@
+import type { Catalog } from '../Catalog';
+import type { home as english } from '../en/home';
+
+export const home: Catalog<typeof english> = {};

@@ -1,0 +1,4 @@
+import type { Catalog } from '../Catalog';
+import type { recordCheck as english } from '../en/recordCheck';
+
+export const recordCheck: Catalog<typeof english> = {};

@@ -1,0 +1,4 @@
+import type { Catalog } from '../Catalog';
+import type { summary as english } from '../en/summary';
+
+export const summary: Catalog<typeof english> = {};

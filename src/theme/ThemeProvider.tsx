@@ -1,0 +1,24 @@
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+
+import { COLORS, type Colors, type ColorScheme } from './colors';
+
+export type AppearancePreference = 'system' | ColorScheme;
+
+const ColorSchemeContext = createContext<ColorScheme>('light');
+
+interface ThemeProviderProps {
+  appearance: AppearancePreference;
+  children: ReactNode;
+}
+
+export function ThemeProvider({ appearance, children }: ThemeProviderProps): ReactElement {
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = appearance === 'system' ? systemScheme : appearance;
+  return <ColorSchemeContext value={scheme}>{children}</ColorSchemeContext>;
+}
+
+export function useTheme(): { scheme: ColorScheme; colors: Colors } {
+  const scheme = useContext(ColorSchemeContext);
+  return { scheme, colors: COLORS[scheme] };
+}
