@@ -1,0 +1,87 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { FormikProvider } from 'formik';
+import type { Icon } from 'iconsax-react-nativejs';
+import TickCircle from 'iconsax-react-nativejs/dist/esm/TickCircle';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView, useKeyboardState } from 'react-native-keyboard-controller';
+
+import { SPACING } from '../../theme/metrics';
+import { Banner, type BannerProps } from '../Banner';
+import { Button } from '../Button';
+import { ScreenFrame } from '../ScreenFrame';
+import { ScreenHeader, type ScreenHeaderProps } from '../ScreenHeader';
+import { FormFooter } from './FormFooter';
+import { InvalidFieldsContext } from './InvalidFieldsContext';
+import { useDiscardConfirmation } from './useDiscardConfirmation';
+import type { Form } from './useForm';
+import { useScrollToFirstError } from './useScrollToFirstError';
+
+interface FormScreenProps<Values> extends ScreenHeaderProps {
+  form: Form<Values>;
+  submitLabel: string;
+  submitIcon?: Icon;
+  /** Live feedback above the submit button. A submit error takes its position. */
+  footerBanner?: BannerProps;
+  /** Whether leaving asks first. Defaults to whether a value has changed. */
+  hasUnsavedChanges?: boolean;
+  children: ReactNode;
+}
+
+/** A form with a fixed submit button. It scrolls to errors and asks before discarding input. */
+export function FormScreen<Values>({
+  form,
+  submitLabel,
+  submitIcon = TickCircle,
+  footerBanner,
+  hasUnsavedChanges = form.formik.dirty,
+  children,
+  ...headerProps
+}: FormScreenProps<Values>): ReactElement {
+  const navigation = useNavigation();
+  const confirmDiscard = useDiscardConfirmation();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const { scrollRef, contentRef, invalidFields } = useScrollToFirstError(form.blockedSubmitCount);
+
+  usePreventRemove(hasUnsavedChanges, ({ data }) => {
+    if (form.isExitAllowed()) {
+      navigation.dispatch(data.action);
+      return;
+    }
+    void confirmDiscard().then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
+  });
+
+  return (
+    <FormikProvider value={form.formik}>
+      <ScreenFrame>
+        <ScreenHeader {...headerProps} />
+        <KeyboardAwareScrollView
+          ref={scrollRef}
+          bottomOffset={footerHeight + SPACING.screen}
+          keyboardShouldPersistTaps="handled"
+          style={styles.scroll}
+        >
+          <View ref={contentRef} collapsable={false} style={styles.content}>
+            <InvalidFieldsContext value={invalidFields}>{children}</InvalidFieldsContext>
+          </View>
+        </KeyboardAwareScrollView>
+        <FormFooter onHeightChange={setFooterHeight}>
+          {form.submitError && <Banner tone="danger" title={form.submitError} />}
+          {!form.submitError && footerBanner && !isKeyboardVisible && <Banner {...footerBanner} />}
+          <Button
+            label={submitLabel}
+            icon={submitIcon}
+            isLoading={form.formik.isSubmitting}
+            onPress={() => void form.submit()}
+          />
+        </FormFooter>
+      </ScreenFrame>
+    </FormikProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroll: { flex: 1 },
+  content: { gap: SPACING.gap, paddingHorizontal: SPACING.screen, paddingBottom: SPACING.screen },
+});
