@@ -26,6 +26,8 @@ export interface Services {
   clock: Clock;
   /** Returns a random lower-case UUID. */
   generateId: () => string;
+  /** The splash screen stays until this is called. Later calls do nothing. */
+  hideSplashScreen: () => void;
   haptics: Haptics;
   systemSettings: SystemSettings;
   DatePicker: DatePicker;
