@@ -1,0 +1,54 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
+import { openSettings } from 'expo-linking';
+import { getLocales } from 'expo-localization';
+import * as SplashScreen from 'expo-splash-screen';
+import { Platform } from 'react-native';
+
+import { openWebSocket } from '../services/device/openWebSocket';
+import type { Services } from '../services/Services';
+import { AndroidDatePicker } from './AndroidDatePicker';
+import { createNetworkStatus } from './createNetworkStatus';
+import { createNotifications } from './createNotifications';
+import { exportFiles, printing, sharing } from './documents';
+import { haptics } from './haptics';
+import { imagePicker } from './imagePicker';
+import { IosDatePicker } from './IosDatePicker';
+import { photoFiles } from './photoFiles';
+import { tokenStore } from './tokenStore';
+
+export function createDeviceServices(): Services {
+  // app.config.ts validates the address, and the build embeds it.
+  const apiUrl: unknown = Constants.expoConfig?.extra?.apiUrl;
+  const appVersion = Constants.expoConfig?.version;
+  if (typeof apiUrl !== 'string' || appVersion === undefined) {
+    throw new Error('The app config lacks extra.apiUrl or version. Set EXPO_PUBLIC_API_URL.');
+  }
+
+  return {
+    apiUrl,
+    appVersion,
+    // Expo's `fetch` rejects the `{ uri }` parts of a photo upload.
+    httpAdapter: 'xhr',
+    openSocket: openWebSocket,
+    tokenStore,
+    storage: AsyncStorage,
+    network: createNetworkStatus(apiUrl),
+    clock: { now: () => Date.now() },
+    generateId: randomUUID,
+    hideSplashScreen: SplashScreen.hide,
+    haptics,
+    systemSettings: {
+      getLanguageCode: () => getLocales()[0].languageCode,
+      openAppSettings: openSettings,
+    },
+    DatePicker: Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker,
+    notifications: createNotifications(AsyncStorage),
+    imagePicker,
+    photoFiles,
+    exportFiles,
+    sharing,
+    printing,
+  };
+}

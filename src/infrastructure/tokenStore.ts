@@ -1,0 +1,15 @@
+import * as SecureStore from 'expo-secure-store';
+
+import type { TokenStore } from '../services/device/core';
+
+const TOKEN_KEY = 'sessionToken';
+
+// Readable while the phone is locked, and never restored to another phone, which would then
+// share this session.
+const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+export const tokenStore: TokenStore = {
+  getToken: () => SecureStore.getItemAsync(TOKEN_KEY, OPTIONS),
+  setToken: (token) => SecureStore.setItemAsync(TOKEN_KEY, token, OPTIONS),
+  deleteToken: () => SecureStore.deleteItemAsync(TOKEN_KEY, OPTIONS),
+};
