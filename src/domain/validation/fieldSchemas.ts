@@ -1,6 +1,6 @@
-import { number, setLocale, string, type NumberSchema, type StringSchema } from 'yup';
+import { number, setLocale, string, type NumberSchema, type Schema, type StringSchema } from 'yup';
 
-import { isInstant, isIsoDate, isTimeOfDay } from '../dates';
+import { getInstantDate, isInstant, isIsoDate, isTimeOfDay } from '../dates';
 import { parseDecimalInput, parseIntegerInput } from '../numberInput';
 
 // Every message is a catalog key, which `useForm` translates with the error's parameters.
@@ -18,7 +18,7 @@ setLocale({
 });
 
 // PostgreSQL's jsonb cannot hold U+0000 or an unpaired surrogate.
-function isStorableText(text: string): boolean {
+export function isStorableText(text: string): boolean {
   return !text.includes('\0') && !/[\uD800-\uDFFF]/u.test(text);
 }
 
@@ -77,6 +77,23 @@ function optionalFormat(
     .test('format', 'validation.invalid', (text) => text == null || isValid(text));
 }
 
-export const optionalDate = optionalFormat(isIsoDate);
-export const optionalInstant = optionalFormat(isInstant);
+/** For a field that does not apply: casting clears it, and strict validation refuses a value. */
+export function forbidValue<Field extends Schema>(field: Field): Field {
+  return field.transform(() => null).test('absent', 'validation.invalid', (value) => value == null);
+}
+
+export function isUuid(text: string): boolean {
+  return /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/.test(text);
+}
+
+/** The years 2000 to 2999. Another year is a typing error or a date in an era calendar. */
+function isSupportedDate(text: string): boolean {
+  return text.startsWith('2') && isIsoDate(text);
+}
+
+export const optionalUuid = optionalFormat(isUuid);
+export const optionalDate = optionalFormat(isSupportedDate);
+export const optionalInstant = optionalFormat(
+  (text) => isInstant(text) && isSupportedDate(getInstantDate(text)),
+);
 export const optionalTimeOfDay = optionalFormat(isTimeOfDay);

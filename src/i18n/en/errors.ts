@@ -17,4 +17,7 @@ export const errors = {
   rate_limited: 'Too many attempts. Wait a few minutes and try again.',
   service_unavailable: 'The server is unavailable right now. Try again shortly.',
   unknown: 'Something went wrong. Try again.',
+  request_timeout: 'The connection was too slow. Try again where the signal is better.',
+  internal: 'The server ran into a problem. Try again shortly.',
+  record_exists: 'A record for this vehicle and day already exists.',
 } as const;

@@ -20,4 +20,7 @@ export const errors: Catalog<typeof english> = {
   rate_limited: '試行回数が多すぎます。数分待ってからお試しください。',
   service_unavailable: '現在サーバーを利用できません。しばらくしてからお試しください。',
   unknown: '問題が発生しました。もう一度お試しください。',
+  request_timeout: '通信に時間がかかりすぎました。電波の良い場所でもう一度お試しください。',
+  internal: 'サーバーで問題が発生しました。しばらくしてからお試しください。',
+  record_exists: 'この車両・日付の記録はすでにあります。',
 };
