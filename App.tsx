@@ -1,19 +1,53 @@
-import type { ReactElement } from 'react';
-import { I18nextProvider } from 'react-i18next';
+import { useEffect, useState, type ReactElement } from 'react';
+import { AppState } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider as StoreProvider } from 'react-redux';
 
-import { AppText } from './src/components/AppText';
+import { ConfirmProvider } from './src/components/ConfirmProvider';
+import { ErrorBoundary } from './src/components/ErrorBoundary';
+import { PreferencesProvider } from './src/components/PreferencesProvider';
+import { ToastHost } from './src/components/ToastHost';
 import { ServicesContext } from './src/hooks/useServices';
-import { createI18n } from './src/i18n/createI18n';
+import { createAppStore } from './src/redux/store';
+import { startApp, stopApp } from './src/redux/thunks/session';
+import { setAppActive } from './src/redux/thunks/sync';
+import { AppNavigation } from './src/routes/AppNavigation';
 import type { Services } from './src/services/Services';
 
-const i18n = createI18n('ja');
-
 export function App({ services }: { services: Services }): ReactElement {
+  const [store] = useState(() => createAppStore(services));
+
+  useEffect(() => {
+    void store.dispatch(startApp());
+    const subscription = AppState.addEventListener('change', (appState) =>
+      store.dispatch(setAppActive(appState !== 'background')),
+    );
+    return () => {
+      subscription.remove();
+      void store.dispatch(stopApp());
+    };
+  }, [store]);
+
   return (
     <ServicesContext value={services}>
-      <I18nextProvider i18n={i18n}>
-        <AppText variant="title">{i18n.t('common.appName')}</AppText>
-      </I18nextProvider>
+      <StoreProvider store={store}>
+        <GestureHandlerRootView>
+          <SafeAreaProvider>
+            <KeyboardProvider>
+              <PreferencesProvider>
+                <ErrorBoundary>
+                  <ConfirmProvider>
+                    <AppNavigation />
+                  </ConfirmProvider>
+                </ErrorBoundary>
+                <ToastHost />
+              </PreferencesProvider>
+            </KeyboardProvider>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </StoreProvider>
     </ServicesContext>
   );
 }

@@ -88,6 +88,10 @@ export function getMonth(date: IsoDate): IsoMonth {
   return date.slice(0, 7);
 }
 
+export function getYear(dateOrMonth: IsoDate | IsoMonth): number {
+  return Number(dateOrMonth.slice(0, 4));
+}
+
 export function getFirstDateOfMonth(month: IsoMonth): IsoDate {
   return `${month}-01`;
 }

@@ -1,1 +1,15 @@
-export const auth = {} as const;
+export const auth = {
+  tagline: 'Inspection, roll call and work report, in a minute a day.',
+  email: 'E-mail address',
+  password: 'Password',
+  passwordHint: '8 characters or more',
+  signIn: 'Sign in',
+  forgotPassword: 'Forgot your password?',
+  createAccount: 'Create an account',
+  signUp: {
+    title: 'Create an account',
+    subtitle: 'Your records survive a change of phone',
+    submit: 'Create account',
+  },
+  signedOut: 'Records that had not synced stay on this phone and are sent when you sign in.',
+} as const;

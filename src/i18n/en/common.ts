@@ -32,6 +32,13 @@ export const common = {
   previousMonth: 'Previous month',
   nextMonth: 'Next month',
   checkFields: 'Check the marked fields',
+  startFailed: 'Could not open your records',
+  crash: {
+    title: 'This screen stopped working',
+    message: 'Your saved records are safe.',
+    restart: 'Back to Home',
+  },
+  expenseCategories: { fuel: 'Fuel', toll: 'Tolls', parking: 'Parking', other: 'Other' },
   discard: {
     title: 'Discard your changes?',
     message: 'What you entered on this screen has not been saved.',

@@ -1,1 +1,54 @@
-export const home = {} as const;
+export const home = {
+  greetings: { morning: 'Good morning', afternoon: 'Good afternoon', evening: 'Good evening' },
+  progress: 'Recorded {{doneCount}} / {{stepCount}}',
+  nextStep: 'Next',
+  switchVehicle: 'Switch vehicle, {{plate}}',
+  chooseVehicle: 'Choose a vehicle',
+  manageVehicles: 'Manage vehicles',
+  steps: {
+    inspection: {
+      title: 'Inspection',
+      hint: 'Before you set off',
+      prompt: 'Inspect the vehicle',
+      action: 'Start inspection',
+    },
+    preRollCall: {
+      title: 'Pre roll call',
+      hint: 'Before you set off',
+      prompt: 'Record the roll call before you leave',
+      action: 'Start pre roll call',
+    },
+    report: {
+      title: 'Work report',
+      hint: 'Distance and earnings',
+      prompt: 'Finish the day’s report',
+      action: 'Open work report',
+    },
+    postRollCall: {
+      title: 'Post roll call',
+      hint: 'When you finish',
+      prompt: 'Close the day with a roll call',
+      action: 'Start post roll call',
+    },
+  },
+  repair: { prompt: 'Repair the vehicle before you drive', action: 'Review inspection' },
+  complete: { title: 'The day is fully recorded', message: 'Thank you for driving safely' },
+  recorded: 'Recorded',
+  flagged: 'Flagged',
+  inProgress: 'In progress',
+  allOk: 'All OK',
+  defects: '{{defectCount}} NG',
+  noDetector: 'No detector',
+  setup: {
+    caption: 'Getting started',
+    prompt: 'Add your vehicle to start recording',
+    action: 'Set up a vehicle',
+  },
+  firstPull: { failed: 'Could not load your records' },
+  nightShift: {
+    title: 'Showing the shift of {{date}}',
+    message: 'That shift is not closed yet. These are not today’s records.',
+    startToday: 'Start today instead',
+  },
+  shortcuts: { accident: 'Accident', export: 'Export', recordCheck: 'Record check' },
+} as const;

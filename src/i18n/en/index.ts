@@ -14,6 +14,7 @@ import { notifications } from './notifications';
 import { passwordReset } from './passwordReset';
 import { photos } from './photos';
 import { recordCheck } from './recordCheck';
+import { recordForm } from './recordForm';
 import { records } from './records';
 import { reminders } from './reminders';
 import { rollCall } from './rollCall';
@@ -43,6 +44,7 @@ export const en = {
   passwordReset,
   photos,
   recordCheck,
+  recordForm,
   records,
   reminders,
   rollCall,

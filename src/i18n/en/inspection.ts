@@ -1,1 +1,36 @@
-export const inspection = {} as const;
+export const inspection = {
+  title: 'Daily inspection',
+  save: 'Save inspection',
+  allOk: 'All OK',
+  itemNote: 'Note on {{item}}',
+  addNote: 'Add a note on {{item}}',
+  notePlaceholder: 'What you found or did',
+  unanswered: 'Answer this legal item',
+  groups: { legal: 'Legal', recommended: 'Recommended' },
+  locations: {
+    engine_bay: 'Engine bay',
+    exterior: 'Around the vehicle',
+    driver_seat: 'Driver’s seat',
+  },
+  results: { ok: 'OK', ng: 'NG', na: 'N/A' },
+  verdicts: {
+    permitted: 'Permitted',
+    caution: 'Permitted with caution',
+    not_permitted: 'Not permitted',
+  },
+  verdictMessages: {
+    permitted: 'No item needs attention',
+    caution_one: '{{count}} recommended item needs attention',
+    caution_other: '{{count}} recommended items need attention',
+    not_permitted_one: '{{count}} legal item needs repair before you drive',
+    not_permitted_other: '{{count}} legal items need repair before you drive',
+  },
+  remaining_one: '{{count}} legal item left to answer',
+  remaining_other: '{{count}} legal items left to answer',
+  previousDefects: 'NG last time ({{date}}): check these first',
+  notApplicable: {
+    title: 'Save legal items as N/A?',
+    message: 'These items normally have to be checked every day:\n{{items}}',
+    confirm: 'Save as N/A',
+  },
+} as const;

@@ -35,6 +35,13 @@ export const common: Catalog<typeof english> = {
   previousMonth: '前の月',
   nextMonth: '次の月',
   checkFields: '入力内容を確認してください',
+  startFailed: '記録を開けませんでした',
+  crash: {
+    title: '画面を表示できませんでした',
+    message: '保存済みの記録は失われていません。',
+    restart: 'ホームに戻る',
+  },
+  expenseCategories: { fuel: '燃料代', toll: '高速代', parking: '駐車場代', other: 'その他' },
   discard: {
     title: '変更を破棄しますか？',
     message: 'この画面で入力した内容は保存されていません。',

@@ -1,0 +1,3 @@
+export function AccidentDeadlines(): null {
+  return null;
+}

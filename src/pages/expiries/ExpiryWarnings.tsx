@@ -1,0 +1,3 @@
+export function ExpiryWarnings(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ConflictList(): null {
+  return null;
+}

@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FadeIn } from '../../components/FadeIn';
+import { Screen } from '../../components/Screen';
+import { getJapanDate, getJapanTime, type TimeOfDay } from '../../domain/dates';
+import { useNow } from '../../hooks/useNow';
+import { useFormatter } from '../../i18n/useFormatter';
+import { AccidentDeadlines } from '../accident/AccidentDeadlines';
+import { ExpiryWarnings } from '../expiries/ExpiryWarnings';
+import { ConflictList } from '../history/ConflictList';
+import { NoticesButton } from '../notices/NoticesButton';
+import { ClockBanner } from '../syncStatus/ClockBanner';
+import { SyncStatusRow } from '../syncStatus/SyncStatusRow';
+import { HeroCard } from './HeroCard';
+import { NightShiftBanner } from './NightShiftBanner';
+import { NoVehicleContent } from './NoVehicleContent';
+import { Shortcuts } from './Shortcuts';
+import { StatusCards } from './StatusCards';
+import { useCurrentWorkDay } from './useCurrentWorkDay';
+
+function getPartOfDay(time: TimeOfDay): 'morning' | 'afternoon' | 'evening' {
+  if (time < '03:00' || time >= '18:00') return 'evening';
+  return time < '11:00' ? 'morning' : 'afternoon';
+}
+
+export function HomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatter();
+  const now = useNow();
+  const today = getJapanDate(now);
+  const day = useCurrentWorkDay(now);
+
+  return (
+    <Screen
+      isRoot
+      title={t(`home.greetings.${getPartOfDay(getJapanTime(now))}`)}
+      subtitle={formatDate(today)}
+      actions={<NoticesButton />}
+    >
+      <ClockBanner />
+      <ConflictList />
+      {day ? (
+        <>
+          {day.date !== today && <NightShiftBanner workDate={day.date} />}
+          <FadeIn>
+            <HeroCard day={day} />
+          </FadeIn>
+          <StatusCards day={day} />
+          <AccidentDeadlines />
+          <ExpiryWarnings />
+          <SyncStatusRow isHiddenWhenSynced />
+          <FadeIn index={3}>
+            <Shortcuts />
+          </FadeIn>
+        </>
+      ) : (
+        <NoVehicleContent />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+export function NoticesButton(): null {
+  return null;
+}

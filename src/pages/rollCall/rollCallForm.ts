@@ -1,0 +1,81 @@
+import type { Schema } from 'yup';
+
+import {
+  countDaysBetween,
+  getInstantDate,
+  MINUTE_MS,
+  parseInstant,
+  type Instant,
+  type IsoDate,
+} from '../../domain/dates';
+import { formatDecimal } from '../../domain/numberInput';
+import type { RollCall } from '../../domain/records/recordTypes';
+import { rollCallSchema } from '../../domain/records/schemas/rollCallSchema';
+import { optionalInstant } from '../../domain/validation/fieldSchemas';
+import type { Clock } from '../../services/device/core';
+
+// A driver may round the time up, or copy it from a watch that runs slightly fast.
+const FUTURE_TOLERANCE_MS = 10 * MINUTE_MS;
+
+export interface RollCallFormValues {
+  vehicleId: string;
+  date: IsoDate;
+  phase: RollCall['phase'];
+  at: Instant | null;
+  method: RollCall['method'];
+  conductorName: string;
+  detectorUsed: boolean;
+  alcoholMgL: string;
+  health: RollCall['health'] | null;
+  fatigue: number | null;
+  sleepHours: number | null;
+  inspectionConfirmed: boolean | null;
+  instructions: string;
+  operationReport: string;
+  note: string;
+}
+
+export type RollCallTarget = Pick<RollCall, 'vehicleId' | 'date' | 'phase'>;
+
+export function toFormValues(rollCall: RollCallTarget & Partial<RollCall>): RollCallFormValues {
+  return {
+    vehicleId: rollCall.vehicleId,
+    date: rollCall.date,
+    phase: rollCall.phase,
+    at: rollCall.at ?? null,
+    method: rollCall.method ?? 'self',
+    conductorName: rollCall.conductorName ?? '',
+    detectorUsed: rollCall.detectorUsed ?? true,
+    alcoholMgL: formatDecimal(rollCall.alcoholMgL),
+    health: rollCall.health ?? null,
+    fatigue: rollCall.fatigue ?? null,
+    sleepHours: rollCall.sleepHours ?? null,
+    inspectionConfirmed: rollCall.inspectionConfirmed ?? null,
+    instructions: rollCall.instructions ?? '',
+    operationReport: rollCall.operationReport ?? '',
+    note: rollCall.note ?? '',
+  };
+}
+
+function isOnWorkDate(at: Instant, date: IsoDate): boolean {
+  const dayOffset = countDaysBetween(date, getInstantDate(at));
+  return dayOffset === 0 || dayOffset === 1;
+}
+
+/** The record's rules, plus the checks of `at` that need a clock and so cannot run on the server. */
+export function createRollCallFormSchema(clock: Clock): Schema<RollCall> {
+  return rollCallSchema.shape({
+    at: optionalInstant
+      .required()
+      .test(
+        'onWorkDate',
+        'rollCall.atOutOfRange',
+        (at, { parent }) => !at || isOnWorkDate(at, parent.date),
+      )
+      .test(
+        'notFuture',
+        'validation.future',
+        (at) => !at || parseInstant(at) <= clock.now() + FUTURE_TOLERANCE_MS,
+      ),
+  });
+}
