@@ -7,7 +7,7 @@ body,
 
 body {
   overflow: hidden;
-  font-family: system-ui, sans-serif;
+  font-family: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, sans-serif;
 }
 
 #root {
@@ -33,7 +33,9 @@ body {
   padding: 0 16px;
   border: 0;
   border-radius: 16px;
-  font: 700 18px system-ui;
+  font: inherit;
+  font-size: 18px;
+  font-weight: 700;
 }
 
 .notification {
@@ -52,11 +54,49 @@ body {
   border: 0;
   background: none;
   color: #fff;
-  font: 14px/20px system-ui;
+  font: inherit;
+  font-size: 14px;
+  line-height: 20px;
   text-align: left;
   cursor: pointer;
 }
 
 .notification strong {
   display: block;
+}
+
+.fake-api {
+  position: fixed;
+  top: 35%;
+  left: 0;
+  z-index: 10000;
+  border-radius: 0 8px 8px 0;
+  background: #2c2c2e;
+  color: #fff;
+  font-size: 12px;
+}
+
+.fake-api summary {
+  padding: 8px 2px;
+  writing-mode: vertical-rl;
+  cursor: pointer;
+}
+
+.fake-api[open] {
+  width: 240px;
+  padding: 4px 12px;
+}
+
+.fake-api[open] summary {
+  writing-mode: horizontal-tb;
+}
+
+.fake-api label {
+  display: flex;
+  justify-content: space-between;
+  margin-top: 8px;
+}
+
+.fake-api p {
+  white-space: pre-wrap;
 }

@@ -18,7 +18,7 @@ import { selectImageFiles } from './selectImageFiles';
 
 export type BrowserServices = Omit<MemoryServices, 'DatePicker'> & { DatePicker: DatePicker };
 
-export type ApiConnection = Pick<Services, 'apiUrl' | 'httpAdapter' | 'openSocket'>;
+type ApiConnection = Pick<Services, 'apiUrl' | 'httpAdapter' | 'openSocket'>;
 
 declare global {
   interface Window {
