@@ -2,7 +2,11 @@ import type { DayStep, WorkDay } from '../domain/workDay/workDay';
 import type { RootNavigation } from './RootStackParamList';
 
 /** Opens the form of one of the day's four records, on the saved record if there is one. */
-export function openDayStep(navigation: RootNavigation, day: WorkDay, step: DayStep): void {
+export function openDayStep(
+  navigation: Pick<RootNavigation, 'navigate'>,
+  day: WorkDay,
+  step: DayStep,
+): void {
   const { vehicleId, date, report } = day;
   switch (step) {
     case 'inspection':

@@ -21,10 +21,13 @@ interface FormScreenProps<Values> extends ScreenHeaderProps {
   form: Form<Values>;
   submitLabel: string;
   submitIcon?: Icon;
+  submitVariant?: 'primary' | 'danger';
   /** Live feedback above the submit button. A submit error takes its position. */
   footerBanner?: BannerProps;
   /** Whether leaving asks first. Defaults to whether a value has changed. */
   hasUnsavedChanges?: boolean;
+  /** Called when the driver confirms leaving without saving. */
+  onDiscard?: () => void;
   children: ReactNode;
 }
 
@@ -33,8 +36,10 @@ export function FormScreen<Values>({
   form,
   submitLabel,
   submitIcon = TickCircle,
+  submitVariant = 'primary',
   footerBanner,
   hasUnsavedChanges = form.formik.dirty,
+  onDiscard,
   children,
   ...headerProps
 }: FormScreenProps<Values>): ReactElement {
@@ -49,7 +54,11 @@ export function FormScreen<Values>({
       navigation.dispatch(data.action);
       return;
     }
-    void confirmDiscard().then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
+    void confirmDiscard().then((isConfirmed) => {
+      if (!isConfirmed) return;
+      onDiscard?.();
+      navigation.dispatch(data.action);
+    });
   });
 
   return (
@@ -72,6 +81,7 @@ export function FormScreen<Values>({
           <Button
             label={submitLabel}
             icon={submitIcon}
+            variant={submitVariant}
             isLoading={form.formik.isSubmitting}
             onPress={() => void form.submit()}
           />

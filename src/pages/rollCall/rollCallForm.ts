@@ -1,21 +1,11 @@
 import type { Schema } from 'yup';
 
-import {
-  countDaysBetween,
-  getInstantDate,
-  MINUTE_MS,
-  parseInstant,
-  type Instant,
-  type IsoDate,
-} from '../../domain/dates';
+import { countDaysBetween, getInstantDate, type Instant, type IsoDate } from '../../domain/dates';
 import { formatDecimal } from '../../domain/numberInput';
 import type { RollCall } from '../../domain/records/recordTypes';
 import { rollCallSchema } from '../../domain/records/schemas/rollCallSchema';
-import { optionalInstant } from '../../domain/validation/fieldSchemas';
+import { pastInstant } from '../../domain/validation/pastInstant';
 import type { Clock } from '../../services/device/core';
-
-// A driver may round the time up, or copy it from a watch that runs slightly fast.
-const FUTURE_TOLERANCE_MS = 10 * MINUTE_MS;
 
 export interface RollCallFormValues {
   vehicleId: string;
@@ -65,17 +55,12 @@ function isOnWorkDate(at: Instant, date: IsoDate): boolean {
 /** The record's rules, plus the checks of `at` that need a clock and so cannot run on the server. */
 export function createRollCallFormSchema(clock: Clock): Schema<RollCall> {
   return rollCallSchema.shape({
-    at: optionalInstant
+    at: pastInstant(clock.now)
       .required()
       .test(
         'onWorkDate',
         'rollCall.atOutOfRange',
         (at, { parent }) => !at || isOnWorkDate(at, parent.date),
-      )
-      .test(
-        'notFuture',
-        'validation.future',
-        (at) => !at || parseInstant(at) <= clock.now() + FUTURE_TOLERANCE_MS,
       ),
   });
 }
