@@ -2,7 +2,6 @@ export const syncStatus = {
   title: 'Sync',
   syncNow: 'Sync now',
   synced: 'Everything is synced',
-  syncing: 'Syncing…',
   offline: 'Offline',
   failed: 'Could not sync',
   pending_one: '{{count}} record pending sync',

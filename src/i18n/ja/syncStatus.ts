@@ -5,7 +5,6 @@ export const syncStatus: Catalog<typeof english> = {
   title: '同期',
   syncNow: '今すぐ同期',
   synced: 'すべて同期済み',
-  syncing: '同期しています…',
   offline: 'オフライン',
   failed: '同期できませんでした',
   pending_one: '同期待ちの記録が{{count}}件',
