@@ -12,6 +12,7 @@ import { ExpiriesScreen } from '../pages/expiries/ExpiriesScreen';
 import { ExpiryFormScreen } from '../pages/expiries/ExpiryFormScreen';
 import { ExportScreen } from '../pages/export/ExportScreen';
 import { FeedbackScreen } from '../pages/feedback/FeedbackScreen';
+import { RecordConflictScreen } from '../pages/history/RecordConflictScreen';
 import { RecordHistoryScreen } from '../pages/history/RecordHistoryScreen';
 import { InspectionScreen } from '../pages/inspection/InspectionScreen';
 import { NoticeDetailScreen } from '../pages/notices/NoticeDetailScreen';
@@ -53,6 +54,7 @@ export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }): ReactEle
           <Stack.Screen name="Reminders" component={RemindersScreen} />
           <Stack.Screen name="ReminderForm" component={ReminderFormScreen} />
           <Stack.Screen name="RecordHistory" component={RecordHistoryScreen} />
+          <Stack.Screen name="RecordConflict" component={RecordConflictScreen} />
           <Stack.Screen name="RecordCheck" component={RecordCheckScreen} />
           <Stack.Screen name="Export" component={ExportScreen} />
           <Stack.Screen name="Notices" component={NoticesScreen} />

@@ -35,6 +35,7 @@ export type RootStackParamList = {
   Reminders: undefined;
   ReminderForm: { ruleId?: string };
   RecordHistory: { type: RecordType; id: string };
+  RecordConflict: { type: RecordType; id: string };
   RecordCheck: undefined;
   Export: { month?: IsoMonth; isWholeHistory?: boolean };
   Notices: undefined;

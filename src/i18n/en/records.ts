@@ -1,1 +1,31 @@
-export const records = {} as const;
+export const records = {
+  title: 'Records',
+  count_one: '{{total}} record',
+  count_other: '{{total}} records',
+  export: 'Export',
+  view: 'View',
+  views: { list: 'List', calendar: 'Calendar' },
+  typeFilter: 'Record type',
+  types: {
+    inspection: 'Inspection',
+    roll_call: 'Roll call',
+    work_report: 'Work',
+    accident: 'Accident',
+  },
+  allVehicles: 'All vehicles',
+  deletedVehicle: '{{name}} (deleted)',
+  serious: 'Serious',
+  hasWarning: 'Flagged or not permitted',
+  showToday: 'Back to today',
+  add: { title: 'Add a record', onDate: 'Add a record for this day' },
+  empty: {
+    title: 'No records yet',
+    message: 'Inspections, roll calls, work reports and accidents appear here, day by day.',
+  },
+  noMatches: {
+    title: 'No matching records',
+    message: 'Choose another type or vehicle, or add a record.',
+  },
+  emptyDay: 'Nothing is recorded for this day.',
+  emptyFilteredDay: 'No record of this day matches the filter.',
+} as const;

@@ -4,12 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../components/ListRow';
 import type { DatedRecordType, StoredRecord } from '../../domain/records/recordTypes';
-import { isRetained } from '../../domain/retention';
-import { useToday } from '../../hooks/useNow';
-import { useFormatter } from '../../i18n/useFormatter';
 import { useRootNavigation } from '../../routes/useRootNavigation';
 import { DeleteButton } from './DeleteButton';
 import { getSyncBadge } from './recordAppearance';
+import { useDeleteConfirmation } from './useDeleteConfirmation';
 
 interface RecordActionsProps {
   record: StoredRecord<DatedRecordType> | undefined;
@@ -24,21 +22,9 @@ export function RecordActions({
   allowExit,
 }: RecordActionsProps): ReactElement | null {
   const { t } = useTranslation();
-  const { formatDate } = useFormatter();
   const navigation = useRootNavigation();
-  const today = useToday();
+  const getDeleteConfirmation = useDeleteConfirmation();
   if (!record) return null;
-
-  const retentionDuty =
-    record.type !== 'inspection' &&
-    record.data.retainUntil &&
-    isRetained(record.data.retainUntil, today)
-      ? t(`recordForm.delete.${record.type}`, {
-          date: formatDate(record.data.retainUntil, 'withYear'),
-        })
-      : null;
-  const paragraphs: string[] = [retentionDuty ?? t('recordForm.delete.message')];
-  if (record.type === 'work_report') paragraphs.push(t('recordForm.delete.tax'));
 
   return (
     <>
@@ -51,9 +37,7 @@ export function RecordActions({
       />
       <DeleteButton
         label={t('recordForm.delete.action')}
-        title={t(retentionDuty ? 'recordForm.delete.retainedTitle' : 'recordForm.delete.title')}
-        message={paragraphs.join('\n\n')}
-        confirmLabel={retentionDuty ? t('recordForm.delete.confirmRetained') : undefined}
+        {...getDeleteConfirmation(record)}
         onDelete={onDelete}
         allowExit={allowExit}
       />

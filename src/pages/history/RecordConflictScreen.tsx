@@ -1,0 +1,1 @@
+export { RecordHistoryScreen as RecordConflictScreen } from './RecordHistoryScreen';
