@@ -1,0 +1,23 @@
+import type { Inspection, RollCall } from '../records/recordTypes';
+
+export type DriveWarning = 'not_permitted' | 'alcohol' | 'no_inspection' | 'no_pre_roll_call';
+
+interface DayChecks {
+  inspection: Inspection | undefined;
+  preRollCall: RollCall | undefined;
+  postRollCall: RollCall | undefined;
+}
+
+/** The reasons not to start driving, gravest first. */
+export function listDriveWarnings({
+  inspection,
+  preRollCall,
+  postRollCall,
+}: DayChecks): DriveWarning[] {
+  const warnings: DriveWarning[] = [];
+  if (inspection?.verdict === 'not_permitted') warnings.push('not_permitted');
+  if (preRollCall?.alcoholMgL || postRollCall?.alcoholMgL) warnings.push('alcohol');
+  if (!inspection) warnings.push('no_inspection');
+  if (!preRollCall) warnings.push('no_pre_roll_call');
+  return warnings;
+}
