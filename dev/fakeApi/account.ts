@@ -3,9 +3,9 @@ import { object, string } from 'yup';
 import { HttpError } from './HttpError';
 import { readJsonBody, type Routes } from './router';
 import { requireSession } from './sessions';
-import { listSockets } from './sockets';
+import { listSockets, notifyChange } from './sockets';
 
-const nameSchema = string().trim().max(100).nullable();
+const nameSchema = string().max(100);
 const updateSchema = object({ displayName: nameSchema, businessName: nameSchema });
 const deleteSchema = object({ password: string().defined() });
 
@@ -16,10 +16,12 @@ export const accountRoutes: Routes = {
   }),
 
   'PATCH /account': (state, request) => {
-    const { user } = requireSession(state, request).account;
+    const { account } = requireSession(state, request);
+    const { user } = account;
     const { displayName, businessName } = readJsonBody(request, updateSchema);
     user.displayName = displayName ?? user.displayName;
     user.businessName = businessName ?? user.businessName;
+    notifyChange(state, account);
     return { status: 200, body: user };
   },
 

@@ -9,7 +9,7 @@ import { createSession, requireSession, revokeSession } from './sessions';
 const signUpSchema = object({
   email: emailSchema,
   password: passwordSchema,
-  displayName: string().trim().max(100).nullable(),
+  displayName: string().max(100).nullable(),
 });
 const loginSchema = object({ email: emailSchema, password: string().defined() });
 

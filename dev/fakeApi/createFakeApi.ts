@@ -5,6 +5,7 @@ import type { SampleNotice } from '../sampleData/notices';
 import { accountRoutes } from './account';
 import { authRoutes } from './auth';
 import { toAxiosResponse, toFakeRequest } from './axiosBridge';
+import { takeBackup } from './backup';
 import { createFakeState, type Feedback, type Mail } from './FakeState';
 import { feedbackRoutes } from './feedback';
 import { HttpError, type ErrorCode } from './HttpError';
@@ -41,6 +42,8 @@ export interface FakeApi {
   setFailure: (failure: Failure | null, pathPrefix?: string) => void;
   /** Ignores a notice whose id exists. */
   publishNotice: (notice: SampleNotice) => void;
+  /** Returns the function that restores each account's records, media and names to this moment. */
+  takeBackup: () => () => void;
   readonly sentMail: readonly Mail[];
   readonly feedback: readonly Feedback[];
 }
@@ -113,6 +116,7 @@ export function createFakeApi({ now = () => Date.now() }: { now?: () => number }
         state.notices.push(notice);
       }
     },
+    takeBackup: () => takeBackup(state),
     sentMail: state.sentMail,
     feedback: state.feedback,
   };

@@ -32,7 +32,7 @@ function redeemResetCode(state: FakeState, account: Account, code: string): bool
   if (!resetCode?.remainingAttempts || state.now() - resetCode.createdAt >= CODE_LIFETIME_MS) {
     return false;
   }
-  const isCorrect = resetCode.code === code;
+  const isCorrect = resetCode.code === code.normalize('NFKC').replace(/\s/g, '');
   resetCode.remainingAttempts = isCorrect ? 0 : resetCode.remainingAttempts - 1;
   return isCorrect;
 }

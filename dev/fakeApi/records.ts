@@ -13,11 +13,11 @@ import {
 import { HttpError } from './HttpError';
 import { readJsonBody, validateInput, type FakeResponse, type Routes } from './router';
 import { requireSession } from './sessions';
-import { listSockets } from './sockets';
+import { notifyChange } from './sockets';
 
 const mutationSchema = object({
   updatedAt: number().integer().min(0).required(),
-  mutationId: string().required(),
+  mutationId: string().uuid().required(),
   baseMutationId: string().nullable().default(null),
 });
 const putSchema = mutationSchema.shape({ data: mixed().required() });
@@ -79,7 +79,7 @@ function writeRecord(state: FakeState, session: Session, write: Write): FakeResp
   const row = resolveWrite(session, account.records.get(key), revision);
   account.revisions.push(revision);
   account.records.set(key, { ...row, version: account.revisions.length });
-  listSockets(state, account).forEach(({ send }) => send(JSON.stringify({ type: 'changed' })));
+  notifyChange(state, account);
   return { status: 200, body: { mutationId: write.mutationId } };
 }
 
@@ -87,7 +87,7 @@ export const recordRoutes: Routes = {
   'PUT /records/{type}/{id}': (state, request, [typeName, id = '']) => {
     const session = requireSession(state, request);
     const type = parseRecordType(typeName);
-    const body = readJsonBody(request, putSchema);
+    const body = readJsonBody(request, putSchema, 'invalid_request');
     const data = parseRecordData(type, id, body.data);
     return writeRecord(state, session, { ...body, type, id, data });
   },
@@ -95,7 +95,11 @@ export const recordRoutes: Routes = {
   'DELETE /records/{type}/{id}': (state, request, [typeName, id = '']) => {
     const session = requireSession(state, request);
     const type = parseRecordType(typeName);
-    const mutation = validateInput(mutationSchema, Object.fromEntries(request.query));
+    const mutation = validateInput(
+      mutationSchema,
+      Object.fromEntries(request.query),
+      'invalid_request',
+    );
     return writeRecord(state, session, { ...mutation, type, id, data: null });
   },
 
@@ -105,7 +109,7 @@ export const recordRoutes: Routes = {
         ({ mutationId }, index, all) =>
           all.findIndex((revision) => revision.mutationId === mutationId) === index,
       )
-      .reverse()
+      .sort((first, second) => (isNewer(first, second) ? -1 : 1))
       .map(({ mutationId, baseMutationId, updatedAt, receivedAt, data }) => ({
         mutationId,
         baseMutationId,

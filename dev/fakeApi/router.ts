@@ -1,7 +1,7 @@
 import { ValidationError, type Schema } from 'yup';
 
 import type { FakeState } from './FakeState';
-import { HttpError } from './HttpError';
+import { HttpError, type ErrorCode } from './HttpError';
 
 const MAX_JSON_BYTES = 64 * 1024;
 
@@ -59,17 +59,25 @@ function parseJson(text: string): unknown {
   }
 }
 
-export function validateInput<Value>(schema: Schema<Value>, input: unknown): Value {
+export function validateInput<Value>(
+  schema: Schema<Value>,
+  input: unknown,
+  errorCode: ErrorCode = 'validation_failed',
+): Value {
   try {
     return schema.validateSync(input);
   } catch (error) {
     if (ValidationError.isError(error)) {
-      throw new HttpError('validation_failed', `${error.path} is invalid`, error.path);
+      throw new HttpError(errorCode, `${error.path} is invalid`, error.path);
     }
     throw error;
   }
 }
 
-export function readJsonBody<Value>(request: FakeRequest, schema: Schema<Value>): Value {
-  return validateInput(schema, parseJson(String(request.body)));
+export function readJsonBody<Value>(
+  request: FakeRequest,
+  schema: Schema<Value>,
+  errorCode?: ErrorCode,
+): Value {
+  return validateInput(schema, parseJson(String(request.body)), errorCode);
 }

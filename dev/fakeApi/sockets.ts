@@ -34,3 +34,7 @@ export function listSockets(state: FakeState, account: Account): Socket[] {
     ({ token }) => state.sessionsByToken.get(token)?.account === account,
   );
 }
+
+export function notifyChange(state: FakeState, account: Account): void {
+  listSockets(state, account).forEach(({ send }) => send(JSON.stringify({ type: 'changed' })));
+}

@@ -4,10 +4,9 @@ import type { Routes } from './router';
 import { requireSession } from './sessions';
 
 const PAGE_SIZE = 500;
-const INITIAL_CURSOR = '0.0.0';
 
-function readLastVersion(account: Account, cursor: string): number {
-  if (cursor === INITIAL_CURSOR) {
+function readLastVersion(account: Account, cursor: string | null): number {
+  if (cursor === null) {
     return 0;
   }
   const [lastVersion, headVersion, cursorToken] = cursor.split('.');
@@ -30,7 +29,7 @@ function serializeRow({ winner, version, hasConflict }: RecordRow): object {
 export const syncRoutes: Routes = {
   'GET /sync': (state, request) => {
     const { account } = requireSession(state, request);
-    const cursor = request.query.get('since') ?? INITIAL_CURSOR;
+    const cursor = request.query.get('since');
     const lastVersion = readLastVersion(account, cursor);
     const changedRows = [...account.records.values()]
       .filter(({ version }) => version > lastVersion)

@@ -24,7 +24,7 @@ export type ServerRecord<T extends RecordType = RecordType> = SampleRecord<T> & 
 
 interface SyncPage {
   records: (Omit<ServerRecord, 'data'> & { data: object | null })[];
-  cursor: string;
+  cursor: string | null;
   hasMore: boolean;
 }
 

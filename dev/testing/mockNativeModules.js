@@ -2,6 +2,7 @@
 require('react-native-gesture-handler/jestSetup');
 require('@shopify/flash-list/jestSetup');
 
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
