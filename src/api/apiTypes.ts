@@ -1,52 +1,17 @@
-import type { User } from '../domain/records/recordTypes';
+import type { components } from './schema';
 
-export type LoginRequest = { email: string; password: string };
-export type AuthResponse = { token: string; user: User };
-export type ResetRequest = { email: string; language?: 'ja' | 'en' };
-export type ResetConfirmation = { email: string; code: string; password: string };
-export type ProfileChanges = { displayName?: string; businessName?: string };
-export type Notice = {
-  id: string;
-  category: 'legal' | 'update' | 'news';
-  title: string;
-  body: string;
-  titleEn?: string | null;
-  bodyEn?: string | null;
-  publishedAt: string;
-  readAt?: string | null;
-};
-export type Feedback = {
-  id: string;
-  type: 'bug' | 'request';
-  text: string;
-  screenshotUrl?: string | null;
-  appVersion: string;
-};
-export type Revision = {
-  mutationId: string;
-  baseMutationId?: string | null;
-  updatedAt: number;
-  receivedAt: string;
-  data?: object | null;
-};
-export type SyncRow = {
-  type: string;
-  id: string;
-  version: number;
-  updatedAt: number;
-  mutationId: string;
-  hasConflict: boolean;
-  data?: object | null;
-};
-export type SyncPage = {
-  records: SyncRow[];
-  cursor?: string | null;
-  hasMore: boolean;
-  serverTime: string;
-};
-export type RecordWrite = {
-  updatedAt: number;
-  mutationId: string;
-  baseMutationId?: string | null;
-  data: object | null;
-};
+type Schemas = components['schemas'];
+
+export type LoginRequest = Schemas['LoginRequest'];
+export type AuthResponse = Schemas['AuthResponse'];
+export type ResetRequest = Schemas['PasswordResetRequest'];
+export type ResetConfirmation = Schemas['ConfirmPasswordResetRequest'];
+export type ProfileChanges = Schemas['UpdateAccountRequest'];
+export type Notice = Schemas['Notice'];
+export type Feedback = Schemas['FeedbackRequest'];
+export type Revision = Schemas['Revision'];
+export type SyncRow = Schemas['SyncRecord'];
+export type SyncPage = Schemas['SyncResponse'];
+
+/** `data` may be of a record type from a later release, or null for a deletion. */
+export type RecordWrite = Omit<Schemas['PutRecordRequest'], 'data'> & { data: object | null };

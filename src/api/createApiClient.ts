@@ -34,7 +34,7 @@ export interface ApiClient {
   writeRecord: (type: string, id: string, write: RecordWrite) => Promise<void>;
   listRevisions: (type: string, id: string) => Promise<Revision[]>;
   uploadMedia: (form: FormData, options?: { timeout: number }) => Promise<void>;
-  downloadMedia: (mediaId: string) => Promise<Uint8Array>;
+  downloadMedia: (mediaId: string, options?: { timeout: number }) => Promise<Uint8Array>;
   listNotices: () => Promise<Notice[]>;
   markNoticeRead: (id: string) => Promise<void>;
   sendFeedback: (feedback: Feedback) => Promise<void>;
@@ -108,10 +108,15 @@ export function createApiClient(options: RequestSenderOptions): ApiClient {
 
     uploadMedia: (form, options) =>
       send({ method: 'POST', url: '/media', data: form, ...options, isExpected: hasFields('url') }),
-    downloadMedia: async (mediaId) => {
+    downloadMedia: async (mediaId, options) => {
       const url = `/media/${encodeURIComponent(mediaId)}`;
       return new Uint8Array(
-        await send<ArrayBuffer>({ url, responseType: 'arraybuffer', isExpected: isImage }),
+        await send<ArrayBuffer>({
+          url,
+          responseType: 'arraybuffer',
+          ...options,
+          isExpected: isImage,
+        }),
       );
     },
 

@@ -13,6 +13,7 @@ import { SessionManager } from '../services/session/SessionManager';
 import { createSessionListener } from './createSessionListener';
 import { serverApi } from './serverApi';
 import { localValuesSlice } from './slices/localValuesSlice';
+import { notificationsSlice } from './slices/notifications';
 import { recordsSlice } from './slices/recordsSlice';
 import { sessionSlice } from './slices/sessionSlice';
 import { syncSlice } from './slices/syncSlice';
@@ -22,6 +23,7 @@ const rootReducer = combineSlices(
   recordsSlice,
   syncSlice,
   localValuesSlice,
+  notificationsSlice,
   serverApi,
 );
 

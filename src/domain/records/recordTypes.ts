@@ -1,111 +1,20 @@
-export type Vehicle = {
-  plate: string;
-  name: string;
-  isDefault: boolean;
-  initialOdometer?: number | null;
-  deletedAt?: string | null;
-  createdAt?: string | null;
-};
-export type Verdict = 'permitted' | 'caution' | 'not_permitted';
-export type InspectionItem = { code: string; result: 'ok' | 'ng' | 'na'; note?: string | null };
-export type Inspection = {
-  vehicleId: string;
-  date: string;
-  items: InspectionItem[];
-  verdict?: Verdict | null;
-  driverName?: string | null;
-  plate?: string | null;
-  createdAt?: string | null;
-};
-export type RollCall = {
-  vehicleId: string;
-  date: string;
-  phase: 'pre' | 'post';
-  at: string;
-  method: 'face_to_face' | 'phone' | 'self';
-  detectorUsed: boolean;
-  health: 'good' | 'fair' | 'poor';
-  fatigue: number;
-  alcoholMgL?: number | null;
-  sleepHours?: number | null;
-  note?: string | null;
-  conductorName?: string | null;
-  instructions?: string | null;
-  inspectionConfirmed?: boolean | null;
-  operationReport?: string | null;
-  flagged?: boolean | null;
-  retainUntil?: string | null;
-  driverName?: string | null;
-  plate?: string | null;
-  createdAt?: string | null;
-};
-export type Expense = { category: 'fuel' | 'toll' | 'parking' | 'other'; amountYen: number };
-export type Segment = {
-  kind: 'drive' | 'rest';
-  start: string;
-  end?: string | null;
-  location?: string | null;
-};
-export type WorkReport = {
-  vehicleId: string;
-  date: string;
-  deliveries: number;
-  salesYen: number;
-  expenses: Expense[];
-  segments: Segment[];
-  startMeter?: number | null;
-  endMeter?: number | null;
-  distanceKm?: number | null;
-  routeText?: string | null;
-  templateId?: string | null;
-  startedAt?: string | null;
-  endedAt?: string | null;
-  startLocation?: string | null;
-  endLocation?: string | null;
-  note?: string | null;
-  retainUntil?: string | null;
-  driverName?: string | null;
-  plate?: string | null;
-  createdAt?: string | null;
-};
-export type RouteTemplate = { name: string; routeText: string; useCount: number };
-export type Accident = {
-  vehicleId: string;
-  occurredAt: string;
-  location: string;
-  description: string;
-  severity: 'minor' | 'serious';
-  photoUrls: string[];
-  injuredCount?: number | null;
-  damage?: string | null;
-  otherPartyNames?: string | null;
-  cause?: string | null;
-  preventionMeasures?: string | null;
-  reportedOn?: string | null;
-  retainUntil?: string | null;
-  driverName?: string | null;
-  plate?: string | null;
-  createdAt?: string | null;
-};
-export type ExpiryItem = {
-  kind: 'vehicle_inspection' | 'insurance' | 'license' | 'safety_training' | 'aptitude_test';
-  dueDate: string;
-  vehicleId?: string | null;
-  note?: string | null;
-};
-export type ReminderRule = {
-  recordType: 'inspection' | 'pre_roll_call' | 'post_roll_call' | 'work_report';
-  weekdays: number[];
-  time: string;
-  enabled: boolean;
-};
-export type User = {
-  id: string;
-  email: string;
-  displayName: string;
-  businessName: string;
-  createdAt: string;
-};
+import type { components } from '../../api/schema';
+
+type Schemas = components['schemas'];
+
+export type Vehicle = Schemas['Vehicle'];
+export type Inspection = Schemas['Inspection'];
+export type InspectionItem = Schemas['InspectionItem'];
+export type Verdict = Schemas['Verdict'];
+export type RollCall = Schemas['RollCall'];
+export type WorkReport = Schemas['WorkReport'];
+export type Expense = Schemas['Expense'];
+export type Segment = Schemas['Segment'];
+export type RouteTemplate = Schemas['RouteTemplate'];
+export type Accident = Schemas['Accident'];
+export type ExpiryItem = Schemas['ExpiryItem'];
+export type ReminderRule = Schemas['ReminderRule'];
+export type User = Schemas['User'];
 
 export interface RecordDataMap {
   vehicle: Vehicle;
@@ -118,7 +27,7 @@ export interface RecordDataMap {
   reminder_rule: ReminderRule;
 }
 
-export type RecordType = keyof RecordDataMap;
+export type RecordType = Schemas['RecordType'];
 
 export const DATED_RECORD_TYPES = ['inspection', 'roll_call', 'work_report', 'accident'] as const;
 export type DatedRecordType = (typeof DATED_RECORD_TYPES)[number];

@@ -6,7 +6,7 @@ import type { CycleProgress } from '../sync/pushRecords';
 import { uploadPhotoFile, type PhotoContext } from './photoFiles';
 
 /** Nobody waits for a queued upload, and a weak signal needs longer than the usual timeout. */
-const QUEUED_UPLOAD_TIMEOUT_MS = 60_000;
+const QUEUE_TIMEOUT_MS = 60_000;
 
 function listPhotos(storage: UserStorage, ...statuses: PhotoStatus[]): string[] {
   return [...storage.data.photos]
@@ -26,7 +26,7 @@ export function requeuePhotos(storage: UserStorage): Promise<void> {
   return storage.setPhotoStatus(listPhotos(storage, 'uploaded'), 'pending');
 }
 
-/** Returns the ids that the server accepted. A failure here never holds back the records. */
+/** Returns the ids that the server accepted. A failed photo does not end the cycle. */
 export async function uploadPhotos(
   context: PhotoContext,
   progress: CycleProgress,
@@ -40,7 +40,7 @@ export async function uploadPhotos(
       continue;
     }
     try {
-      await uploadPhotoFile(context, mediaId, { timeout: QUEUED_UPLOAD_TIMEOUT_MS });
+      await uploadPhotoFile(context, mediaId, { timeout: QUEUE_TIMEOUT_MS });
       uploadedIds.push(mediaId);
     } catch (error) {
       if (!(error instanceof ApiError) || error.status === 401) throw error;
@@ -53,11 +53,14 @@ export async function uploadPhotos(
 }
 
 /** Call after a pull. A photo counts as uploaded once the cursor covers the records that hold it. */
-export function confirmPhotos(storage: UserStorage, uploadedIds: string[]): Promise<void> {
-  const confirmedIds = uploadedIds.filter(
-    (mediaId) =>
-      storage.data.photos.has(mediaId) &&
-      !storage.listRecordsWithPhotos([mediaId]).some(isPendingEntry),
-  );
-  return storage.setPhotoStatus(confirmedIds, 'uploaded');
+export async function confirmPhotos(
+  { api, storage }: PhotoContext,
+  uploadedIds: string[],
+): Promise<void> {
+  for (const mediaId of uploadedIds) {
+    if (storage.listRecordsWithPhotos([mediaId]).some(isPendingEntry)) continue;
+    // The cursor cannot show a restore between the upload and the revision that follows it.
+    await api.downloadMedia(mediaId, { timeout: QUEUE_TIMEOUT_MS });
+    await storage.setPhotoStatus([mediaId], 'uploaded');
+  }
 }

@@ -68,7 +68,7 @@ export class SessionManager {
   start(response: AuthResponse, { isNewAccount }: { isNewAccount: boolean }): Promise<void> {
     return this.lock(async () => {
       await this.close();
-      await this.open(await saveStoredSession(this.services, response), isNewAccount);
+      await this.open(await saveStoredSession(this.services, response, isNewAccount));
     }).catch(throwStorageError);
   }
 
@@ -111,12 +111,9 @@ export class SessionManager {
     });
   }
 
-  private async open({ token, profile }: StoredSession, isNewAccount = false): Promise<void> {
+  private async open({ token, profile }: StoredSession): Promise<void> {
     const { services, listener } = this;
     const data = await loadUserData(services.storage, profile);
-    // A new account has nothing to wait for.
-    if (isNewAccount) data.syncState = { ...data.syncState, hasCompletedFirstPull: true };
-
     const storage = new UserStorage(services.storage, data, listener);
     const requests = new AbortController();
     const api = this.createApi(() => token, requests.signal);

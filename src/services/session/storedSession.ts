@@ -7,8 +7,8 @@ import {
   saveSignedInUserId,
 } from '../storage/deviceState';
 import { loadProfile } from '../storage/loadUserData';
-import { getUserKey, PROFILE_NAME } from '../storage/storageKeys';
-import type { Profile } from '../storage/UserData';
+import { getUserKey, PROFILE_NAME, SYNC_STATE_NAME } from '../storage/storageKeys';
+import { INITIAL_SYNC_STATE, type Profile, type SyncState } from '../storage/UserData';
 import { applyProfileChanges } from '../sync/syncProfile';
 
 export interface StoredSession {
@@ -35,6 +35,7 @@ export async function loadStoredSession({
 export async function saveStoredSession(
   { storage, tokenStore }: Services,
   { token, user }: AuthResponse,
+  isNewAccount: boolean,
 ): Promise<StoredSession> {
   const serverProfile = { user, pendingChanges: null };
   const unsentChanges = (await loadProfile(storage, user.id))?.pendingChanges;
@@ -44,6 +45,11 @@ export async function saveStoredSession(
   await removeSignedInUserId(storage);
   await tokenStore.setToken(token);
   await storage.setItem(getUserKey(user.id, PROFILE_NAME), JSON.stringify(profile));
+  if (isNewAccount) {
+    // A new account is empty, so the app need not wait for a pull before it offers setup.
+    const syncState: SyncState = { ...INITIAL_SYNC_STATE, hasCompletedFirstPull: true };
+    await storage.setItem(getUserKey(user.id, SYNC_STATE_NAME), JSON.stringify(syncState));
+  }
   await saveSignedInUserId(storage, user.id);
   return { token, profile };
 }

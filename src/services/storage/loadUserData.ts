@@ -35,7 +35,9 @@ export async function loadProfile(
 
 function parseSyncState(text: string | null): SyncState {
   const value = parseJson(text);
-  return isJsonObject(value) ? { ...INITIAL_SYNC_STATE, ...value } : INITIAL_SYNC_STATE;
+  if (!isJsonObject(value)) return INITIAL_SYNC_STATE;
+  const cursor = typeof value.cursor === 'string' ? value.cursor : null;
+  return { ...INITIAL_SYNC_STATE, ...value, cursor };
 }
 
 function parsePhotoStatus(text: string | null): PhotoStatus {

@@ -21,7 +21,7 @@ function shouldStoreRow(
 }
 
 function toEntry(row: SyncRow, local: RecordEntry | undefined): RecordEntry {
-  const { type, id, data = null, version, updatedAt, mutationId, hasConflict } = row;
+  const { type, id, data, version, updatedAt, mutationId, hasConflict } = row;
   // The base is sent again if a restore makes this phone repeat its own write.
   const baseMutationId = local?.mutationId === mutationId ? local.baseMutationId : null;
   return {
@@ -53,7 +53,7 @@ export async function pullRecords(context: SyncContext, progress: CycleProgress)
     // The cursor is written after the rows, so a crash between the two repeats the page.
     hasMore = page.hasMore;
     await storage.updateSyncState({
-      cursor: page.cursor ?? null,
+      cursor: page.cursor,
       ...(!hasMore && { hasCompletedFirstPull: true, lastSyncedAt: services.clock.now() }),
     });
   }

@@ -1,4 +1,4 @@
-import { getErrorCode } from '../../api/ApiError';
+import { getErrorCode, isContentRejected } from '../../api/ApiError';
 import { confirmPhotos, queueSavedPhotos, requeuePhotos, uploadPhotos } from '../photos/photoQueue';
 import { isPendingEntry, type RecordEntry } from '../storage/RecordEntry';
 import type { UserStorage } from '../storage/UserStorage';
@@ -25,30 +25,37 @@ function listPushQueue(storage: UserStorage): RecordEntry[] {
     .sort((a, b) => Number(!a.data) - Number(!b.data) || b.updatedAt - a.updatedAt);
 }
 
+async function pushAndPull(
+  context: SyncContext,
+  queue: RecordEntry[],
+  progress: CycleProgress,
+): Promise<void> {
+  do {
+    await pushRecords(context, queue.splice(0, PUSH_BATCH_SIZE), progress);
+    await pullRecords(context, progress);
+  } while (queue.length > 0);
+}
+
 async function exchangeChanges(context: SyncContext): Promise<CycleResult> {
   const { storage } = context;
   const progress: CycleProgress = { acknowledgedMutationIds: new Set(), lastError: null };
   await markUnconfirmedRecords(storage);
   await queueSavedPhotos(storage);
-
-  const queue = listPushQueue(storage);
-  while (queue.length > PUSH_BATCH_SIZE) {
-    await pushRecords(context, queue.splice(0, PUSH_BATCH_SIZE), progress);
-    await pullRecords(context, progress);
-  }
-  await pushRecords(context, queue, progress);
+  await pushAndPull(context, listPushQueue(storage), progress);
 
   const uploadedIds = await uploadPhotos(context, progress);
-  // A revision written after the upload lets the cursor detect a restore that loses the photo.
-  await pushRecords(context, storage.listRecordsWithPhotos(uploadedIds), progress);
-  await pullRecords(context, progress);
-  await confirmPhotos(storage, uploadedIds);
+  if (uploadedIds.length > 0) {
+    // A revision written after the upload lets the cursor detect a restore that loses the photo.
+    await pushAndPull(context, storage.listRecordsWithPhotos(uploadedIds), progress);
+    await confirmPhotos(context, uploadedIds);
+  }
   await syncProfile(context);
 
   const hasUnsentRecord = listPushQueue(storage).some(({ rejection }) => rejection === null);
+  const { lastError } = progress;
   return {
-    errorCode: progress.lastError?.code ?? null,
-    needsRetry: hasUnsentRecord || progress.lastError !== null,
+    errorCode: lastError?.code ?? null,
+    needsRetry: hasUnsentRecord || (lastError !== null && !isContentRejected(lastError)),
   };
 }
 
