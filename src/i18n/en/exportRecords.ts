@@ -11,8 +11,8 @@ export const exportRecords = {
   from: 'From',
   to: 'To',
   period: '{{from}} – {{to}}',
-  recordCount_one: '{{count}} record',
-  recordCount_other: '{{count}} records',
+  recordCount_one: '{{number}} record',
+  recordCount_other: '{{number}} records',
   deletedVehicle: '{{name}} (deleted)',
   formats: { pdf: 'PDF', csv: 'CSV' },
   formatHints: {
@@ -43,10 +43,11 @@ export const exportRecords = {
     withoutMoney: 'No sales or expenses',
     separateFiles: 'Or share one file',
     allFiles: 'All CSV files (ZIP)',
+    csv: 'Table (CSV)',
     pdf: 'Forms (PDF)',
     pdfPart: 'Forms (PDF {{number}} of {{total}})',
-    split:
-      'There are many accident photos, so the PDF comes in {{total}} parts. Share each of them.',
+    split: 'The PDF comes in {{total}} parts',
+    splitHint: 'There are too many accident photos for one file. Share each part.',
     missingPhotos_one: '{{count}} photo is not in the PDF',
     missingPhotos_other: '{{count}} photos are not in the PDF',
     missingPhotosHint:
@@ -54,7 +55,6 @@ export const exportRecords = {
     share: 'Share',
     shareFile: 'Share {{name}}',
     print: 'Print',
-    printFile: 'Print {{name}}',
     change: 'Change the selection',
   },
   history: {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { Screen } from '../../components/Screen';
+import type { ScreenProps } from '../../routes/RootStackParamList';
+import { HistoryExport } from './HistoryExport';
+import { RangeExport } from './RangeExport';
 
-export function ExportScreen(): ReactElement {
-  const { t } = useTranslation();
-  return <Screen title={t('common.appName')}>{null}</Screen>;
+export function ExportScreen({ route: { params } }: ScreenProps<'Export'>): ReactElement {
+  return params.isWholeHistory ? <HistoryExport /> : <RangeExport month={params.month} />;
 }
