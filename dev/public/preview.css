@@ -14,6 +14,12 @@ body {
   display: flex;
 }
 
+/* Without a stacking context around them, the banner and the panel stay above the app's modals. */
+#root > div,
+#root > div > div {
+  z-index: auto;
+}
+
 .desktop {
   display: grid;
   flex: 1;
