@@ -14,7 +14,7 @@ const { accent, plateBackground } = COLORS.light;
 const PERMISSION_TEXTS = {
   ja: {
     NSCameraUsageDescription: '事故の記録に添付する写真を撮影するために、カメラを使用します。',
-    NSPhotoLibraryUsageDescription: '選択した写真を、事故の記録やご意見に添付します。',
+    NSPhotoLibraryUsageDescription: '選択した写真を、事故の記録や不具合の報告に添付します。',
   },
   en: {
     NSCameraUsageDescription: 'Keiroku uses the camera to take photos for your accident records.',

@@ -4,21 +4,20 @@ import * as SplashScreen from 'expo-splash-screen';
 
 import './index';
 
-jest.mock('expo', () => ({
-  ...jest.requireActual('expo'),
-  isRunningInExpoGo: () => false,
-  registerRootComponent: jest.fn(),
-}));
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
 jest.mock('expo-constants', () => ({
   expoConfig: { version: '1.0.0', extra: { apiUrl: 'https://api.keiroku.test' } },
 }));
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'ja' }] }));
 jest.mock('expo-notifications', () => ({
-  ...jest.createMockFromModule('expo-notifications'),
+  AndroidImportance: {},
   addNotificationResponseReceivedListener: () => ({ remove: jest.fn() }),
   getAllScheduledNotificationsAsync: async () => [],
   getExactAlarmPermissionsAsync: async () => ({ granted: true }),
+  getLastNotificationResponse: () => null,
   getPermissionsAsync: async () => ({ status: 'undetermined' }),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
 }));
 jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));

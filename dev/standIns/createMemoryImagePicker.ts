@@ -7,6 +7,8 @@ export const SAMPLE_PHOTO_URI =
 export interface MemoryImagePicker extends ImagePicker {
   /** Acts as a refused camera and photo permission. */
   isDenied: boolean;
+  /** What the next call of `recoverImages` returns. */
+  pendingUris: string[];
   readonly calls: readonly { source: ImageSource; maxCount: number }[];
   /** Returns the `data:` URIs that the user selects. An empty list cancels. */
   selectImages: (maxCount: number) => Promise<string[]>;
@@ -16,7 +18,9 @@ export function createMemoryImagePicker(): MemoryImagePicker {
   const calls: { source: ImageSource; maxCount: number }[] = [];
   const imagePicker: MemoryImagePicker = {
     isDenied: false,
+    pendingUris: [],
     calls,
+    recoverImages: async () => imagePicker.pendingUris.splice(0),
     selectImages: async () => [SAMPLE_PHOTO_URI],
     async pickImages(source, maxCount): Promise<ImagePickResult> {
       calls.push({ source, maxCount });

@@ -5,9 +5,11 @@ import { AndroidDatePicker } from './AndroidDatePicker';
 import { createDeviceServices } from './createDeviceServices';
 import { IosDatePicker } from './IosDatePicker';
 
-jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 jest.mock('expo-constants', () => ({}));
-jest.mock('expo-notifications');
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: {},
+  setNotificationHandler: jest.fn(),
+}));
 jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('@react-native-async-storage/async-storage', () => ({}));
 jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn() }));

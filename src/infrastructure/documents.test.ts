@@ -60,6 +60,7 @@ it('renders a PDF on A4', async () => {
     width: 595,
     height: 842,
     margins: { top: 34, right: 34, bottom: 34, left: 34 },
+    textZoom: 100,
   });
 });
 

@@ -47,7 +47,13 @@ export const sharing: Sharing = {
 
 export const printing: Printing = {
   async createPdf(name, html) {
-    const { uri } = await printToFileAsync({ html, ...A4_PAGE, margins: IOS_MARGINS });
+    const { uri } = await printToFileAsync({
+      html,
+      ...A4_PAGE,
+      margins: IOS_MARGINS,
+      // Otherwise Android scales the text by the phone's font size, which moves the page breaks.
+      textZoom: 100,
+    });
     // expo-print names the file with a UUID, which the recipient would see.
     const file = prepareExportFile(name);
     await new File(uri).move(file, { overwrite: true });

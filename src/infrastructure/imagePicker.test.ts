@@ -1,5 +1,6 @@
 import { ImageManipulator } from 'expo-image-manipulator';
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
@@ -100,4 +101,20 @@ it('rejects with any other camera error', async () => {
   launchCameraAsync.mockRejectedValue(new Error('Camera not available'));
 
   await expect(imagePicker.pickImages('camera', 5)).rejects.toThrow('Camera not available');
+});
+
+it('recovers and shrinks a photo taken while the activity was destroyed', async () => {
+  getPendingResultAsync.mockResolvedValue(createSelection(1));
+
+  expect(await imagePicker.recoverImages()).toEqual(['file:///shrunk.jpg']);
+});
+
+it.each([
+  ['no pending result', null],
+  ['a cancelled pick', { canceled: true, assets: null }],
+  ['a failed pick', { code: 'ERR_FAILED_TO_READ_FILE', message: 'Failed to read a file' }],
+])('recovers nothing from %s', async (_name, pendingResult) => {
+  getPendingResultAsync.mockResolvedValue(pendingResult);
+
+  expect(await imagePicker.recoverImages()).toEqual([]);
 });

@@ -1,8 +1,10 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
+  type ImagePickerAsset,
   type ImagePickerResult,
 } from 'expo-image-picker';
 
@@ -25,6 +27,15 @@ async function shrinkImage(uri: string): Promise<string> {
   return file.uri;
 }
 
+async function shrinkImages(assets: ImagePickerAsset[]): Promise<string[]> {
+  const uris: string[] = [];
+  // One at a time, because a decoded photo takes 50 MB or more.
+  for (const asset of assets) {
+    uris.push(await shrinkImage(asset.uri));
+  }
+  return uris;
+}
+
 async function shrinkSelection(
   result: ImagePickerResult,
   maxCount: number,
@@ -32,13 +43,8 @@ async function shrinkSelection(
   if (result.canceled) {
     return { status: 'cancelled' };
   }
-  const uris: string[] = [];
-  // One at a time, because a decoded photo takes 50 MB or more. Android's older picker ignores
-  // `selectionLimit`.
-  for (const asset of result.assets.slice(0, maxCount)) {
-    uris.push(await shrinkImage(asset.uri));
-  }
-  return { status: 'picked', uris };
+  // Android's older picker ignores `selectionLimit`.
+  return { status: 'picked', uris: await shrinkImages(result.assets.slice(0, maxCount)) };
 }
 
 async function takePhoto(): Promise<ImagePickResult> {
@@ -68,4 +74,8 @@ async function selectPhotos(maxCount: number): Promise<ImagePickResult> {
 
 export const imagePicker: ImagePicker = {
   pickImages: (source, maxCount) => (source === 'camera' ? takePhoto() : selectPhotos(maxCount)),
+  async recoverImages() {
+    const result = await getPendingResultAsync();
+    return result && 'assets' in result && result.assets ? shrinkImages(result.assets) : [];
+  },
 };

@@ -6,6 +6,8 @@ export type ImagePickResult =
 export interface ImagePicker {
   /** Asks for the permission if needed. The URIs are temporary, shrunk JPEG files. */
   pickImages: (source: ImageSource, maxCount: number) => Promise<ImagePickResult>;
+  /** Returns, once, the images of a pick during which Android destroyed the app's activity. */
+  recoverImages: () => Promise<string[]>;
 }
 
 /** Photos in the document directory, addressed by media id because that path can change. */
