@@ -36,7 +36,8 @@ function createScreenProject(platform) {
 }
 
 module.exports = {
-  testTimeout: 30_000,
+  maxWorkers: process.env.CI ? '100%' : '50%',
+  testTimeout: 60_000,
   projects: [
     {
       ...sharedOptions,

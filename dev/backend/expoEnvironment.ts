@@ -4,6 +4,8 @@ export function getExpoEnvironment(variables: Record<string, string>): NodeJS.Pr
     EXPO_OFFLINE: '1',
     EXPO_NO_TELEMETRY: '1',
     EXPO_UNSTABLE_HEADLESS: '1',
+    // The TypeScript setup rewrites tsconfig.json, and fails on Node 20.
+    EXPO_NO_TYPESCRIPT_SETUP: '1',
     ...process.env,
     ...variables,
   };
