@@ -1,1 +1,42 @@
-export const expiries = {} as const;
+export const expiries = {
+  title: 'Expiries',
+  add: 'Add an expiry',
+  edit: 'Edit expiry',
+  save: 'Save expiry',
+  kind: 'Kind',
+  dueDate: 'Due date',
+  dueOn: 'Due {{date}}',
+  notePlaceholder: 'Garage, insurer or policy number',
+  kinds: {
+    vehicle_inspection: 'Vehicle inspection',
+    insurance: 'Insurance',
+    license: 'Driving licence',
+    safety_training: 'Safety training',
+    aptitude_test: 'Aptitude test',
+  },
+  statuses: { ok: 'OK', warning: 'Warning', expired: 'Expired' },
+  daysLeft: {
+    today: 'Due today',
+    one: '1 day left',
+    many: '{{dayCount}} days left',
+    oneOverdue: '1 day overdue',
+    manyOverdue: '{{dayCount}} days overdue',
+  },
+  warningStart: 'Warns {{dayCount}} days ahead',
+  notificationHint: 'You are notified {{dayCount}} days ahead and on the day, at 9:00.',
+  untracked: 'Not tracked yet',
+  empty: {
+    title: 'No expiries yet',
+    message: 'Enter a due date once, and Keiroku warns you in time.',
+  },
+  renewal: {
+    action: 'Renewed',
+    proposed: 'Next due date: {{date}}',
+    check: 'This is the usual term. Check it against your new document, then save.',
+  },
+  delete: {
+    action: 'Delete this expiry',
+    title: 'Delete this expiry?',
+    message: 'Its warnings and notifications stop.',
+  },
+} as const;
