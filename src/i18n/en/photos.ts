@@ -1,18 +1,17 @@
 export const photos = {
-  sources: { camera: 'Take photo', library: 'Choose photo' },
+  sources: { camera: 'Camera', library: 'Library' },
   name: 'Photo {{number}}',
-  position: '{{number}} / {{photoCount}}',
   previous: 'Previous photo',
   next: 'Next photo',
   states: {
     uploaded: 'Uploaded',
+    unavailable: 'Could not load the photo',
     pending: 'On this phone, not uploaded yet',
     failed: 'Upload failed. It is safe on this phone and will be sent again.',
   },
   retryUpload: 'Upload now',
-  loadFailed: 'Could not load the photo',
   addFailed: 'Could not add the photo',
-  limit: 'That is the maximum. Remove a photo to add another.',
+  limit: 'Up to {{maxCount}} photos. Remove one to add another.',
   denied: {
     camera: 'Camera access is off',
     library: 'Photo access is off',

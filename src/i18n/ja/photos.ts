@@ -2,20 +2,19 @@ import type { Catalog } from '../Catalog';
 import type { photos as english } from '../en/photos';
 
 export const photos: Catalog<typeof english> = {
-  sources: { camera: '撮影する', library: '写真を選ぶ' },
+  sources: { camera: '撮影', library: 'アルバム' },
   name: '写真{{number}}',
-  position: '{{number}} / {{photoCount}}',
   previous: '前の写真',
   next: '次の写真',
   states: {
     uploaded: '送信済み',
+    unavailable: '写真を読み込めませんでした',
     pending: '未送信（端末に保存済み）',
     failed: '送信できませんでした。端末に残してあり、自動で再送します。',
   },
   retryUpload: '今すぐ再送する',
-  loadFailed: '写真を読み込めませんでした',
   addFailed: '写真を追加できませんでした',
-  limit: '上限の枚数です。追加するには、ほかの写真を削除してください。',
+  limit: '写真は{{maxCount}}枚までです。追加するには、ほかの写真を削除してください。',
   denied: {
     camera: 'カメラの使用が許可されていません',
     library: '写真へのアクセスが許可されていません',
