@@ -5,6 +5,7 @@ import type {
   NotificationRequest,
   Notifications,
 } from '../device/notifications';
+import { createLock } from '../storage/createLock';
 import { isDeliveryImminent } from './isDeliveryImminent';
 
 export interface ExpectedNotifications {
@@ -30,7 +31,7 @@ export function createReconciler(notifications: Notifications, clock: Clock): Re
   // Empty at launch, so that every request is scheduled again: Android drops an app's alarms on a
   // force stop or a revoked exact-alarm permission, and still lists their requests.
   const fingerprintsById = new Map<string, string>();
-  let lastRun = Promise.resolve(true);
+  const lock = createLock();
 
   async function scheduleIfChanged(
     request: NotificationRequest,
@@ -64,8 +65,5 @@ export function createReconciler(notifications: Notifications, clock: Clock): Re
     return results.every(Boolean);
   }
 
-  return (expected) => {
-    lastRun = lastRun.then(() => applyChanges(expected)).catch(() => false);
-    return lastRun;
-  };
+  return (expected) => lock(() => applyChanges(expected)).catch(() => false);
 }
