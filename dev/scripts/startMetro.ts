@@ -25,7 +25,8 @@ export function bindLifetime(child: ChildProcess): void {
 export async function startMetro(options: MetroOptions): Promise<void> {
   const { port, expoArguments, environment, stdio } = options;
   await assertPortIsFree(port);
-  const cliArguments = [EXPO_CLI_PATH, 'start', ...expoArguments, '--port', String(port)];
+  const nodeArguments = ['--require', require.resolve('./promiseWithResolvers.js'), EXPO_CLI_PATH];
+  const cliArguments = [...nodeArguments, 'start', ...expoArguments, '--port', String(port)];
   const env = getExpoEnvironment({ BROWSER: 'none', ...environment });
   bindLifetime(spawn(process.execPath, cliArguments, { cwd: PROJECT_ROOT, env, stdio }));
 
