@@ -35,7 +35,7 @@ export class FaultyBackend {
       databaseUrl: getDatabaseUrl(`keiroku_faults_${port}`),
       // No scenario sends mail.
       smtpUrl: `smtp://127.0.0.1:${port}`,
-      environment: { RATE_LIMIT_PER_IP: '100000' },
+      environment: { RATE_LIMIT_PER_IP: '100000', RUST_LOG: 'error' },
     };
     // A port in use means that another run owns the database.
     await assertPortIsFree(port);
