@@ -7,6 +7,7 @@ import { REMINDER_STEPS } from '../../domain/notifications/reminderSteps';
 import type { StoredRecord } from '../../domain/records/recordTypes';
 import { useToast } from '../../hooks/useToast';
 import { useFormatter } from '../../i18n/useFormatter';
+import { formatWeekdays } from '../../i18n/weekdays';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectSchedulingResult } from '../../redux/selectors/notifications';
 import { saveRecord } from '../../redux/thunks/records';
@@ -14,7 +15,6 @@ import { useRootNavigation } from '../../routes/useRootNavigation';
 import { useIsCompactLayout } from '../../theme/useIsCompactLayout';
 import { DAY_STEP_ICONS, getSyncBadge } from '../recordForm/recordAppearance';
 import { formatTimeOfDay } from './formatTimeOfDay';
-import { formatWeekdays } from './weekdays';
 
 export function ReminderRow({ rule }: { rule: StoredRecord<'reminder_rule'> }): ReactElement {
   const { t } = useTranslation();

@@ -8,9 +8,9 @@ import { Chip, ChipGroup } from '../../components/Chip';
 import { FieldFrame, type FieldProps } from '../../components/form/FieldFrame';
 import { PressableScale } from '../../components/PressableScale';
 import { useFormatter } from '../../i18n/useFormatter';
+import { findWeekdayPreset, formatWeekday, WEEKDAY_PRESETS, WEEKDAYS } from '../../i18n/weekdays';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { RADIUS, SIZE, SPACING } from '../../theme/metrics';
-import { findWeekdayPreset, formatWeekday, WEEKDAY_PRESETS, WEEKDAYS } from './weekdays';
 
 const CELL_PADDING = 2;
 /** The width of a screen whose card fits the seven touch targets in one row. */

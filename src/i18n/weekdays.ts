@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
-import { addDays } from '../../domain/dates';
-import type { Formatter } from '../../i18n/createFormatter';
+import { addDays } from '../domain/dates';
+import type { Formatter } from './createFormatter';
 
 const ANY_SUNDAY = '2023-01-01';
 
