@@ -10,7 +10,6 @@ export const accident = {
     harm: 'Injuries and damage',
     report: 'Report to the authority',
     followUp: 'Can be completed later',
-    vehicle: 'Vehicle',
   },
   occurredAt: 'Date and time',
   location: 'Location',
@@ -31,6 +30,7 @@ export const accident = {
   cause: 'Cause',
   preventionMeasures: 'Prevention measures',
   followUpHint: 'The law requires these for minor accidents too.',
+  injured: { none: 'Nobody', some: '{{injuredCount}} injured' },
   suggestions: {
     location: {
       intersection: 'Intersection',
@@ -46,7 +46,6 @@ export const accident = {
       person: 'Pedestrian or bicycle',
       object: 'Hit an object',
     },
-    injuredCount: { none: 'Nobody', some: '{{injuredCount}} injured' },
     damage: {
       own: 'My vehicle',
       both: 'Both vehicles',
@@ -63,11 +62,10 @@ export const accident = {
     clear: 'Clear the date reported',
     beforeAccident: 'This is before the accident',
     homeTitle: 'Accident report',
-    homeSubtitle: 'To the Transport Branch Office by {{date}}',
+    homeSubtitle: 'Submit by {{date}}',
   },
   draft: {
     homeTitle: 'Unsaved accident record',
-    badge: 'Draft',
     restoredTitle: 'Your entry was restored',
     restoredMessage: 'It has not been saved yet. Check it, then save.',
   },

@@ -13,7 +13,6 @@ export const accident: Catalog<typeof english> = {
     harm: 'けがと損害',
     report: '運輸支局への報告',
     followUp: 'あとから記入できる項目',
-    vehicle: '車両',
   },
   occurredAt: '発生日時',
   location: '場所',
@@ -34,6 +33,7 @@ export const accident: Catalog<typeof english> = {
   cause: '事故の原因',
   preventionMeasures: '再発防止対策',
   followUpHint: '軽微な事故でも、法令で記録が必要な項目です。',
+  injured: { none: 'なし', some: '{{injuredCount}}人' },
   suggestions: {
     location: {
       intersection: '交差点',
@@ -49,7 +49,6 @@ export const accident: Catalog<typeof english> = {
       person: '歩行者・自転車と接触',
       object: '塀・電柱などに接触',
     },
-    injuredCount: { none: 'なし', some: '{{injuredCount}}人' },
     damage: {
       own: '自車のみ',
       both: '双方の車両',
@@ -66,11 +65,10 @@ export const accident: Catalog<typeof english> = {
     clear: '報告した日を消す',
     beforeAccident: '事故の発生日より前の日付です',
     homeTitle: '事故報告書の提出',
-    homeSubtitle: '{{date}}までに運輸支局へ',
+    homeSubtitle: '{{date}}まで',
   },
   draft: {
     homeTitle: '入力途中の事故の記録',
-    badge: '未保存',
     restoredTitle: '入力途中の内容を復元しました',
     restoredMessage: 'まだ保存されていません。内容を確認して保存してください。',
   },

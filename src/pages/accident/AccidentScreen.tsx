@@ -1,9 +1,121 @@
-import type { ReactElement } from 'react';
+import Call from 'iconsax-react-nativejs/dist/esm/Call';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Screen } from '../../components/Screen';
+import { Banner } from '../../components/Banner';
+import { Card } from '../../components/Card';
+import { FormScreen } from '../../components/form/FormScreen';
+import { useForm } from '../../components/form/useForm';
+import { createAccidentFormSchema, toFormValues } from '../../domain/accidents/accidentForm';
+import { getInstantDate, toInstant } from '../../domain/dates';
+import { MAX_PHOTO_COUNT } from '../../domain/records/schemas/accidentSchema';
+import { useToday } from '../../hooks/useNow';
+import { useRecordEditor } from '../../hooks/useRecordEditor';
+import { useRecordId } from '../../hooks/useRecordId';
+import { useServices } from '../../hooks/useServices';
+import { useToast } from '../../hooks/useToast';
+import { useAppSelector, useAppStore } from '../../redux/hooks';
+import { selectAccidentDraft } from '../../redux/selectors/accidents';
+import { selectCurrentVehicle } from '../../redux/selectors/vehicles';
+import type { ScreenProps } from '../../routes/RootStackParamList';
+import { PhotoField } from '../photos/PhotoField';
+import { RecordActions } from '../recordForm/RecordActions';
+import { RecordStatusBanner } from '../recordForm/RecordStatusBanner';
+import { useRecordSubtitle } from '../recordForm/useRecordSubtitle';
+import { VehicleSelectField } from '../recordForm/VehicleSelectField';
+import { EventCard } from './EventCard';
+import { FollowUpSection } from './FollowUpSection';
+import { HarmSection } from './HarmSection';
+import { ReportSection } from './ReportSection';
+import { useAccidentDraft } from './useAccidentDraft';
 
-export function AccidentScreen(): ReactElement {
+export function AccidentScreen({
+  navigation,
+  route: { params },
+}: ScreenProps<'Accident'>): ReactElement {
   const { t } = useTranslation();
-  return <Screen title={t('common.appName')}>{null}</Screen>;
+  const { clock } = useServices();
+  const toast = useToast();
+  const store = useAppStore();
+  const today = useToday();
+  const currentVehicle = useAppSelector(selectCurrentVehicle);
+  const isBackdated = params.date !== undefined && params.date !== today;
+  const [draft] = useState(() =>
+    isBackdated ? undefined : selectAccidentDraft(store.getState(), params.accidentId),
+  );
+  const accidentId = useRecordId(params.accidentId ?? draft?.accidentId);
+  const { record, save, remove } = useRecordEditor('accident', accidentId);
+  const newAccident = {
+    vehicleId: currentVehicle?.id,
+    occurredAt: isBackdated ? undefined : toInstant(clock.now()),
+  };
+
+  const form = useForm({
+    initialValues: draft?.values ?? toFormValues(record?.data ?? newAccident),
+    schema: useMemo(() => createAccidentFormSchema(clock.now), [clock]),
+    onSubmit: async (accident) => {
+      await save(accident);
+      await deleteDraft();
+      toast.showSuccess(t('common.saved'));
+      navigation.goBack();
+    },
+  });
+  const { values, dirty } = form.formik;
+  const hasUnsavedChanges = dirty || draft !== undefined;
+  const { setPickerOpen, deleteDraft } = useAccidentDraft(accidentId, values, hasUnsavedChanges);
+  const subtitle = useRecordSubtitle({
+    date: values.occurredAt ? getInstantDate(values.occurredAt) : (params.date ?? today),
+    vehicleId: values.vehicleId ?? '',
+  });
+  const isAtScene = !params.accidentId && !isBackdated && !draft;
+
+  return (
+    <FormScreen
+      form={form}
+      title={t('accident.title')}
+      subtitle={subtitle}
+      submitLabel={t('accident.save')}
+      hasUnsavedChanges={hasUnsavedChanges}
+      onDiscard={() => void deleteDraft()}
+    >
+      <RecordStatusBanner record={record} />
+      {draft && (
+        <Banner
+          tone="accent"
+          title={t('accident.draft.restoredTitle')}
+          message={t('accident.draft.restoredMessage')}
+        />
+      )}
+      {isAtScene && (
+        <Banner
+          tone="danger"
+          icon={Call}
+          title={t('accident.safetyFirst.title')}
+          message={t('accident.safetyFirst.message')}
+        />
+      )}
+      <Card>
+        <PhotoField
+          name="photoUrls"
+          label={t('accident.photos')}
+          hint={t('accident.photosHint')}
+          isOptional
+          maxCount={MAX_PHOTO_COUNT}
+          onPickerToggle={setPickerOpen}
+        />
+      </Card>
+      <EventCard defaultDate={params.date} />
+      <ReportSection />
+      <HarmSection isSerious={values.severity === 'serious'} />
+      <FollowUpSection />
+      <Card>
+        <VehicleSelectField />
+      </Card>
+      <RecordActions
+        record={record}
+        onDelete={() => remove().then(deleteDraft)}
+        allowExit={form.allowExit}
+      />
+    </FormScreen>
+  );
 }
