@@ -9,6 +9,18 @@ import { expect, test } from './fixtures';
 const MAX_FULL_HEIGHT = 4000;
 const FAILING_IMPACTS = ['serious', 'critical'];
 
+interface Violation {
+  ruleId: string;
+  description: string;
+}
+
+interface CaptureOptions {
+  /** The axe rules that a library violates in this state. Each of them must still be violated. */
+  knownViolations?: string[];
+}
+
+type Capture = (name: string, options?: CaptureOptions) => Promise<void>;
+
 function waitForRender(page: Page): Promise<unknown> {
   return page.evaluate(async () => {
     await Promise.allSettled([...document.images].map((image) => image.decode()));
@@ -36,7 +48,7 @@ async function saveScreenshot(page: Page, filePath: string): Promise<void> {
   await page.screenshot({ path: filePath, animations: 'disabled' });
 }
 
-async function listSeriousViolations(page: Page): Promise<string[]> {
+async function listSeriousViolations(page: Page): Promise<Violation[]> {
   const { violations } = await new AxeBuilder({ page })
     .options({ resultTypes: ['violations'] })
     // The app has no frames, and the default mode opens a second page for each scan.
@@ -45,11 +57,14 @@ async function listSeriousViolations(page: Page): Promise<string[]> {
   return violations
     .filter(({ impact }) => FAILING_IMPACTS.includes(impact ?? ''))
     .flatMap(({ id, nodes }) =>
-      nodes.map(({ html, failureSummary }) => `${id}: ${failureSummary}\n${html.slice(0, 300)}`),
+      nodes.map(({ html, failureSummary }) => ({
+        ruleId: id,
+        description: `${failureSummary}\n${html.slice(0, 300)}`,
+      })),
     );
 }
 
-async function captureScreen(page: Page, filePathPrefix: string): Promise<string[]> {
+async function captureScreen(page: Page, filePathPrefix: string): Promise<Violation[]> {
   await saveScreenshot(page, `${filePathPrefix}.png`);
   const viewport = page.viewportSize();
   const hiddenHeight = await measureHiddenHeight(page);
@@ -65,16 +80,23 @@ async function captureScreen(page: Page, filePathPrefix: string): Promise<string
 }
 
 /** A test that arranges a state and calls `capture`. It runs once for each display variant. */
-export const scene = test.extend<{ capture: (name: string) => Promise<void> }>({
+export const scene = test.extend<{ capture: Capture }>({
   capture: ({ browser }, use, { file, project }) =>
-    use(async (name) => {
+    use(async (name, { knownViolations = [] } = {}) => {
       const page = browser.contexts().at(-1)?.pages()[0];
       if (!page) {
         throw new Error(`capture("${name}") was called before startApp or openPhone`);
       }
       const directory = path.join(PROJECT_ROOT, 'screenshots', path.basename(file, '.screens.ts'));
       const violations = await captureScreen(page, path.join(directory, `${name}.${project.name}`));
-      expect.soft(violations, `accessibility violations in "${name}"`).toEqual([]);
+      const newViolations = violations.filter(({ ruleId }) => !knownViolations.includes(ruleId));
+      expect.soft(newViolations, `accessibility violations in "${name}"`).toEqual([]);
+      expect
+        .soft(
+          violations.map(({ ruleId }) => ruleId),
+          `knownViolations of "${name}"`,
+        )
+        .toEqual(expect.arrayContaining(knownViolations));
     }),
 });
 
