@@ -11,9 +11,10 @@ import { AppText } from '../components/AppText';
 import { PressableScale } from '../components/PressableScale';
 import { useServices } from '../hooks/useServices';
 import { createStyleHook } from '../theme/createStyleHook';
-import { RADIUS, SIZE, SPACING } from '../theme/metrics';
+import { RADIUS, SIZE, SPACING, TAB_BAR_CLEARANCE } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeProvider';
 import type { TabParamList } from './RootStackParamList';
+import { TabBarScrim } from './TabBarScrim';
 
 const TABS = {
   Home: { icon: Home2, labelKey: 'common.tabs.home' },
@@ -54,14 +55,17 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
   }
 
   return (
-    <View role="tablist" style={[styles.bar, { bottom: insets.bottom + SPACING.gap }]}>
-      <View style={[styles.shape, styles.pill]}>
-        {renderTab('Home')}
-        {renderTab('Records')}
-        {renderTab('Summary')}
+    <>
+      <TabBarScrim height={insets.bottom + TAB_BAR_CLEARANCE} />
+      <View role="tablist" style={[styles.bar, { bottom: insets.bottom + SPACING.gap }]}>
+        <View style={[styles.shape, styles.pill]}>
+          {renderTab('Home')}
+          {renderTab('Records')}
+          {renderTab('Summary')}
+        </View>
+        <View style={[styles.shape, styles.circle]}>{renderTab('Settings')}</View>
       </View>
-      <View style={[styles.shape, styles.circle]}>{renderTab('Settings')}</View>
-    </View>
+    </>
   );
 }
 

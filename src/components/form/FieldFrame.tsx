@@ -45,7 +45,7 @@ export function FieldFrame({
         </AppText>
       )}
       {!error && hint ? (
-        <AppText variant="caption" tone="neutral">
+        <AppText variant="caption" tone="neutral" style={styles.hint}>
           {hint}
         </AppText>
       ) : null}
@@ -53,4 +53,7 @@ export function FieldFrame({
   );
 }
 
-const styles = StyleSheet.create({ field: { gap: 6 } });
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  hint: { marginBottom: 4, fontSize: 12, fontWeight: '400' },
+});

@@ -1,5 +1,5 @@
 export const auth = {
-  tagline: 'Inspection, roll call and work report, in a minute a day.',
+  tagline: 'Your daily records, done in a minute.',
   email: 'E-mail address',
   password: 'Password',
   passwordHint: '8 characters or more',

@@ -6,7 +6,7 @@ export const rollCall = {
     pre: '0.00 mg/L, good health, not tired, no instructions',
     post: '0.00 mg/L, good health, not tired, nothing to report',
   },
-  at: 'Time',
+  at: 'Conducted at',
   atOutOfRange: 'Use a time on the work date or the day after',
   method: 'Method',
   methods: { face_to_face: 'Face-to-face', phone: 'Phone', self: 'Self' },

@@ -13,12 +13,15 @@ import { createStyleHook } from '../../theme/createStyleHook';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { CATEGORY_APPEARANCE, getNoticeText } from './noticeAppearance';
 
+const EXCERPT_LENGTH = 140;
+
 export function NoticeRow({ notice }: { notice: Notice }): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const { language, formatDate, joinParts } = useFormatter();
   const navigation = useRootNavigation();
   const { title, body } = getNoticeText(notice, language);
+  const excerpt = body.slice(0, EXCERPT_LENGTH).replace(/\s*\n\s*/g, ' ');
   const isUnread = !notice.readAt;
   const caption = joinParts(
     t(`notices.categories.${notice.category}`),
@@ -27,7 +30,7 @@ export function NoticeRow({ notice }: { notice: Notice }): ReactElement {
 
   return (
     <PressableScale
-      label={joinParts(isUnread && t('notices.unread'), title, caption)}
+      label={joinParts(isUnread && t('notices.unread'), caption, title, excerpt)}
       onPress={() => navigation.navigate('NoticeDetail', { noticeId: notice.id })}
       style={styles.row}
     >
@@ -38,7 +41,7 @@ export function NoticeRow({ notice }: { notice: Notice }): ReactElement {
         </AppText>
         <AppText variant={isUnread ? 'bodyStrong' : 'body'}>{title}</AppText>
         <AppText variant="caption" tone="neutral" numberOfLines={2}>
-          {body.replace(/\s*\n\s*/g, ' ')}
+          {excerpt}
         </AppText>
       </View>
       {isUnread && <View style={styles.unreadDot} />}

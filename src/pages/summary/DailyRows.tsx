@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '../../components/EmptyState';
+import { Banner } from '../../components/Banner';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
@@ -36,7 +36,8 @@ export function DailyRows({ month, today }: DailyRowsProps): ReactElement {
 
   if (reports.length === 0) {
     return (
-      <EmptyState
+      <Banner
+        tone="accent"
         icon={RECORD_ICONS.work_report}
         title={t('summary.empty.title')}
         message={t('summary.empty.message')}

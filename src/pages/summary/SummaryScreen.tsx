@@ -9,7 +9,9 @@ import { getMonth, getYear, shiftMonth, type IsoMonth } from '../../domain/dates
 import { useToday } from '../../hooks/useNow';
 import { useAppSelector } from '../../redux/hooks';
 import { selectMonthSummary, selectYearSummary } from '../../redux/selectors/summary';
+import { selectSyncStatus } from '../../redux/selectors/sync';
 import { useRootNavigation } from '../../routes/useRootNavigation';
+import { FirstPullState } from '../syncStatus/FirstPullState';
 import { MonthView } from './MonthView';
 import { YearView } from './YearView';
 
@@ -31,9 +33,21 @@ export function SummaryScreen(): ReactElement {
       : selectYearSummary(state, year, today),
   );
 
+  const hasCompletedFirstPull = useAppSelector(
+    (state) => selectSyncStatus(state).hasCompletedFirstPull,
+  );
+
   function openMonth(selectedMonth: IsoMonth): void {
     setChosenMonth(selectedMonth);
     setPeriod('month');
+  }
+
+  if (!hasCompletedFirstPull) {
+    return (
+      <Screen isRoot title={t('common.tabs.summary')}>
+        <FirstPullState skeletonHeights={[52, 220, 72]} />
+      </Screen>
+    );
   }
 
   return (

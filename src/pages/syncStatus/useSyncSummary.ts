@@ -1,6 +1,6 @@
 import type { Icon } from 'iconsax-react-nativejs';
 import CloudChange from 'iconsax-react-nativejs/dist/esm/CloudChange';
-import CloudConnection from 'iconsax-react-nativejs/dist/esm/CloudConnection';
+import Cloud from 'iconsax-react-nativejs/dist/esm/Cloud';
 import CloudCross from 'iconsax-react-nativejs/dist/esm/CloudCross';
 import { useTranslation } from 'react-i18next';
 
@@ -67,7 +67,7 @@ export function useSyncSummary(): SyncSummary {
   return {
     ...idle,
     state: 'synced',
-    icon: CloudConnection,
+    icon: Cloud,
     tone: 'success',
     title: t('syncStatus.synced'),
   };

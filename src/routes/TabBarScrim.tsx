@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+
+import { useTheme } from '../theme/ThemeProvider';
+
+/** Fades out the content that scrolls behind the floating tab bar. */
+export function TabBarScrim({ height }: { height: number }): ReactElement {
+  const { background } = useTheme().colors;
+  return (
+    <View aria-hidden style={[styles.scrim, { height }]}>
+      <Svg width="100%" height="100%">
+        <Defs>
+          <LinearGradient id="tabBarScrim" x1="0" y1="0" x2="0" y2="1">
+            <Stop offset={0} stopColor={background} stopOpacity={0} />
+            <Stop offset={0.5} stopColor={background} stopOpacity={0.94} />
+            <Stop offset={1} stopColor={background} stopOpacity={1} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height="100%" fill="url(#tabBarScrim)" />
+      </Svg>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
+});
