@@ -34,7 +34,9 @@ export async function deletePhotos(
 /** Deletes the files that no record or form draft holds and that need no upload. */
 export function deleteUnusedPhotos(context: PhotoContext): Promise<void> {
   const { photos, localValues } = context.storage.data;
-  const usedIds = new Set(context.storage.listRecords().flatMap(listMediaIds));
+  const usedIds = new Set(
+    context.storage.listRecordsWithPhotos([...photos.keys()]).flatMap(listMediaIds),
+  );
   const draftsText = JSON.stringify([...localValues.values()]);
   const unusedIds = [...photos]
     .filter(([, status]) => status === 'draft' || status === 'uploaded')

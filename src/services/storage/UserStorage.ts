@@ -37,12 +37,17 @@ export interface UserStorageListener {
 export class UserStorage {
   private readonly lock = createLock();
   private isClosed = false;
+  // These two spare the sync cycle that follows each save a scan of the whole history.
+  private readonly pendingEntries = new Map<string, RecordEntry>();
+  private highestSeenVersion = 0;
 
   constructor(
     private readonly storage: KeyValueStorage,
     readonly data: UserData,
     private readonly listener: UserStorageListener,
-  ) {}
+  ) {
+    data.records.forEach((entry, key) => this.indexEntry(key, entry));
+  }
 
   getRecord(ref: RecordRef): RecordEntry | undefined {
     return this.data.records.get(getRecordKey(ref));
@@ -50,6 +55,15 @@ export class UserStorage {
 
   listRecords(): RecordEntry[] {
     return Array.from(this.data.records.values());
+  }
+
+  listPendingRecords(): RecordEntry[] {
+    return Array.from(this.pendingEntries.values());
+  }
+
+  listRecordsAboveVersion(limit: number): RecordEntry[] {
+    if (this.highestSeenVersion <= limit) return [];
+    return this.listRecords().filter(({ version }) => version !== null && version > limit);
   }
 
   listRecordsWithPhotos(mediaIds: readonly string[]): RecordEntry[] {
@@ -71,7 +85,11 @@ export class UserStorage {
       if (entries.length === 0) return;
       await this.write(entries.map((entry) => [getRecordKey(entry), entry]));
       const changes = entries.map((entry) => this.describeChange(entry));
-      for (const entry of entries) this.data.records.set(getRecordKey(entry), entry);
+      for (const entry of entries) {
+        const key = getRecordKey(entry);
+        this.data.records.set(key, entry);
+        this.indexEntry(key, entry);
+      }
       this.listener.onRecordsChange(changes);
     });
   }
@@ -134,6 +152,12 @@ export class UserStorage {
       if (this.isClosed) throw new StorageError('The session that opened this storage has ended');
       await task();
     });
+  }
+
+  private indexEntry(key: string, entry: RecordEntry): void {
+    if (isPendingEntry(entry)) this.pendingEntries.set(key, entry);
+    else this.pendingEntries.delete(key);
+    this.highestSeenVersion = Math.max(this.highestSeenVersion, entry.version ?? 0);
   }
 
   private describeChange(entry: RecordEntry): RecordChange {

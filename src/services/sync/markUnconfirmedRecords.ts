@@ -8,7 +8,7 @@ import type { UserStorage } from '../storage/UserStorage';
 export function listUnconfirmedRecords(storage: UserStorage): RecordEntry[] {
   // A cursor is `<lastVersion>.<headVersion>.<cursorToken>`.
   const lastVersion = Number(storage.data.syncState.cursor?.split('.')[0]) || 0;
-  return storage.listRecords().filter(({ version }) => version !== null && version > lastVersion);
+  return storage.listRecordsAboveVersion(lastVersion);
 }
 
 export function markUnconfirmedRecords(storage: UserStorage): Promise<void> {

@@ -1,6 +1,6 @@
 import { getErrorCode, isContentRejected } from '../../api/ApiError';
 import { confirmPhotos, queueSavedPhotos, requeuePhotos, uploadPhotos } from '../photos/photoQueue';
-import { isPendingEntry, type RecordEntry } from '../storage/RecordEntry';
+import type { RecordEntry } from '../storage/RecordEntry';
 import type { UserStorage } from '../storage/UserStorage';
 import { markUnconfirmedRecords } from './markUnconfirmedRecords';
 import { pullRecords } from './pullRecords';
@@ -20,8 +20,7 @@ export interface CycleResult {
 /** Newest first, so today's records never wait behind a backlog; deletions last. */
 function listPushQueue(storage: UserStorage): RecordEntry[] {
   return storage
-    .listRecords()
-    .filter(isPendingEntry)
+    .listPendingRecords()
     .sort((a, b) => Number(!a.data) - Number(!b.data) || b.updatedAt - a.updatedAt);
 }
 
