@@ -96,15 +96,16 @@ export const exportRecords = {
     exportedOn: 'Exported on {{date}} with Keiroku',
     noRecords: 'There are no records for this period.',
     item: 'Item',
-    verdictMarks: { permitted: '○', caution: '△', not_permitted: '×' },
+    verdictMarks: { permitted: '◯', caution: '△', not_permitted: '×' },
     inspectionLegend:
-      'Items: ○ OK, × NG, – N/A.  Verdict: ○ Permitted, △ Permitted with caution, × Not permitted.',
+      'Items: ◯ OK, × NG, – N/A.  Verdict: ◯ Permitted, △ Permitted with caution, × Not permitted.',
     result: 'Result',
     rollCallHeaders: {
       phase: 'Pre / post',
       time: 'Time',
       detectorUsed: 'Detector used',
       alcohol: 'Alcohol (mg/L)',
+      health: 'Health',
       fatigue: 'Fatigue (1–5)',
       sleepHours: 'Sleep (h)',
       inspectionConfirmed: 'Van check',
@@ -113,7 +114,12 @@ export const exportRecords = {
     alcohol: { detected: 'Yes', notDetected: 'No' },
     rollCallLegend:
       'Fatigue: 1 fresh to 5 exhausted. Van check: daily inspection confirmed. Boxed values need attention. Keep for 1 year.',
-    workReportHeaders: { start: 'Start time and place', end: 'End time and place' },
+    workReportHeaders: {
+      start: 'Start time and place',
+      end: 'End time and place',
+      startMeter: 'Start\nmeter',
+      endMeter: 'End\nmeter',
+    },
     inProgress: 'Not ended',
     total: 'Total',
     workReportLegend: 'Meters and distance are in km. Keep for 1 year.',

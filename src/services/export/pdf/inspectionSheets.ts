@@ -8,12 +8,13 @@ import { formatDay, type SheetContext } from './SheetContext';
 
 const DAY_COUNT = 31;
 const DAY_WIDTH = 17;
+const GRID_LINE_COUNT = 1.3;
 const ITEM_WIDTH = PAGE_WIDTH - DAY_COUNT * DAY_WIDTH;
 const GRID_WIDTHS = [ITEM_WIDTH, ...Array<number>(DAY_COUNT).fill(DAY_WIDTH)];
 
 const EMPTY_CELL: Cell = { text: '' };
 const RESULT_CELLS: Record<InspectionItem['result'], Cell> = {
-  ok: { text: '○' },
+  ok: { text: '◯' },
   ng: { text: '×', style: 'alert' },
   na: { text: '–' },
 };
@@ -59,13 +60,13 @@ function buildGrid(context: SheetContext, inspections: Inspection[], month: IsoM
     return [
       [{ text: heading, style: 'heading', columnSpan: GRID_WIDTHS.length }],
       ...items.map(({ code, label }): Row => [
-        { text: label[formatter.language], style: 'left' },
+        { text: label[formatter.language], style: 'left', minLineCount: GRID_LINE_COUNT },
         ...resultsByColumn.map((results) => results.get(code) ?? EMPTY_CELL),
       ]),
     ];
   });
   const verdictRow: Row = [
-    { text: fields.inspection.verdict.label, style: 'heading' },
+    { text: fields.inspection.verdict.label, style: 'heading', minLineCount: 2 },
     ...columns.map((inspection) => buildVerdictCell(context, inspection)),
   ];
 

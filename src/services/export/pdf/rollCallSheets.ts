@@ -7,7 +7,7 @@ import { buildNoteRows } from './noteRows';
 import type { Cell, Row, Sheet } from './Sheet';
 import { formatDay, type SheetContext } from './SheetContext';
 
-const COLUMN_WIDTHS = [50, 38, 40, 58, 86, 46, 50, 38, 42, 32, 38, 84, 100];
+const COLUMN_WIDTHS = [50, 38, 44, 58, 86, 46, 50, 38, 42, 32, 36, 86, 96];
 
 function buildHeaderRow({ fields: { roll_call: fields }, text }: SheetContext): Row {
   const headers = text.rollCallHeaders;
@@ -19,7 +19,7 @@ function buildHeaderRow({ fields: { roll_call: fields }, text }: SheetContext): 
     fields.conductorName.label,
     headers.detectorUsed,
     headers.alcohol,
-    fields.health.label,
+    headers.health,
     headers.fatigue,
     headers.sleepHours,
     headers.inspectionConfirmed,

@@ -112,8 +112,8 @@ function buildTable(context: SheetContext, reports: WorkReport[]): Table {
     fields.date.label,
     text.workReportHeaders.start,
     text.workReportHeaders.end,
-    fields.startMeter.label,
-    fields.endMeter.label,
+    text.workReportHeaders.startMeter,
+    text.workReportHeaders.endMeter,
     ...totalColumns.map(({ field }) => field.label),
   ];
 
