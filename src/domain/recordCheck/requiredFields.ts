@@ -1,4 +1,5 @@
-import { MINUTE_MS, parseInstant } from '../dates';
+import { parseInstant } from '../dates';
+import { MIN_COUNTED_REST_MS } from '../driving/continuousDriving';
 import type {
   DatedRecordType,
   RecordContent,
@@ -39,9 +40,6 @@ const REPORT_FIELDS = [
 ] as const;
 const ACCIDENT_FIELDS = ['otherPartyNames', 'cause', 'preventionMeasures'] as const;
 
-/** A shorter stop is not a rest, so it needs no location. */
-const MIN_REST_MS = 10 * MINUTE_MS;
-
 function listEmptyFields<Field extends RequiredField>(
   data: { [Key in NoInfer<Field>]?: string | boolean | null },
   fields: readonly Field[],
@@ -49,9 +47,10 @@ function listEmptyFields<Field extends RequiredField>(
   return fields.filter((field) => !data[field]);
 }
 
+/** A stop that is too short to count as a rest needs no location. */
 function isRestWithoutLocation({ kind, start, end, location }: Segment): boolean {
   if (kind !== 'rest' || location || !end) return false;
-  return parseInstant(end) - parseInstant(start) >= MIN_REST_MS;
+  return parseInstant(end) - parseInstant(start) >= MIN_COUNTED_REST_MS;
 }
 
 function listMissingReportFields(report: WorkReport): RequiredField[] {

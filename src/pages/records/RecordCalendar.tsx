@@ -4,8 +4,9 @@ import { Calendar, type CalendarProps } from 'react-native-calendars';
 
 import { AppText } from '../../components/AppText';
 import { MonthSwitcher } from '../../components/MonthSwitcher';
-import { addDays, getFirstDateOfMonth, getMonth, type IsoMonth } from '../../domain/dates';
+import { getFirstDateOfMonth, getMonth, type IsoMonth } from '../../domain/dates';
 import { useFormatter } from '../../i18n/useFormatter';
+import { formatWeekday } from '../../i18n/weekdays';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { RADIUS, SIZE, SPACING } from '../../theme/metrics';
 import {
@@ -15,9 +16,8 @@ import {
   type CalendarState,
 } from './CalendarDay';
 
-const SUNDAY = '2023-01-01';
-const WEEK_DATES = Array.from({ length: 7 }, (_, index) => addDays(SUNDAY, index));
-const MIN_WIDTH = WEEK_DATES.length * SIZE.touchTarget;
+const WEEKDAYS_FROM_SUNDAY = [0, 1, 2, 3, 4, 5, 6];
+const MIN_WIDTH = WEEKDAYS_FROM_SUNDAY.length * SIZE.touchTarget;
 
 // The library reads its theme only on mount, so the colours come from the parts around it.
 const CALENDAR_THEME: CalendarProps['theme'] = {
@@ -27,19 +27,19 @@ const CALENDAR_THEME: CalendarProps['theme'] = {
 
 function WeekdayHeader(): ReactElement {
   const styles = useStyles();
-  const { formatDate } = useFormatter();
+  const formatter = useFormatter();
   return (
     <View aria-hidden style={styles.weekdays}>
-      {WEEK_DATES.map((date) => (
+      {WEEKDAYS_FROM_SUNDAY.map((weekday) => (
         <AppText
-          key={date}
+          key={weekday}
           variant="caption"
           tone="neutral"
           align="center"
           maxFontSizeMultiplier={MAX_CALENDAR_FONT_SCALE}
           style={styles.weekday}
         >
-          {formatDate(date, 'weekday')}
+          {formatWeekday(formatter, weekday)}
         </AppText>
       ))}
     </View>
