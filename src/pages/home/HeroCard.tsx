@@ -4,56 +4,77 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { DAY_STEPS, findNextStep, isStepDone, type WorkDay } from '../../domain/workDay/workDay';
+import { DAY_STEPS, isStepDone, type WorkDay } from '../../domain/workDay/workDay';
 import { openDayStep } from '../../routes/openDayStep';
 import { useRootNavigation } from '../../routes/useRootNavigation';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { RADIUS, SPACING } from '../../theme/metrics';
+import { SEGMENT_ICONS } from '../timer/segmentAppearance';
+import { useTimerActions, type TimerTarget } from '../timer/useTimerActions';
+import type { HeroPrompt } from './heroPrompt';
 import { NextAction } from './NextAction';
 import { VehicleSwitcher } from './VehicleSwitcher';
 
-function NextStep({ day }: { day: WorkDay }): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useRootNavigation();
-  const step = findNextStep(day);
+/** The record that each reason not to drive leads to. */
+const BLOCKING_STEPS = { repair: 'inspection', alcohol: 'preRollCall' } as const;
 
-  if (!step) {
-    return (
-      <NextAction
-        caption={t('home.complete.message')}
-        prompt={t('home.complete.title')}
-        tone="success"
-      />
-    );
-  }
-  if (day.inspection?.data.verdict === 'not_permitted' && !day.report) {
-    const action = {
-      label: t('home.repair.action'),
-      onPress: () => openDayStep(navigation, day, 'inspection'),
-    };
-    return (
-      <NextAction
-        caption={t('home.nextStep')}
-        prompt={t('home.repair.prompt')}
-        tone="danger"
-        action={action}
-      />
-    );
-  }
-  const action = {
-    label: t(`home.steps.${step}.action`),
-    onPress: () => openDayStep(navigation, day, step),
-  };
-  return (
-    <NextAction
-      caption={t('home.nextStep')}
-      prompt={t(`home.steps.${step}.prompt`)}
-      action={action}
-    />
-  );
+interface HeroCardProps {
+  day: WorkDay;
+  prompt: HeroPrompt;
+  timerTarget: TimerTarget;
 }
 
-export function HeroCard({ day }: { day: WorkDay }): ReactElement {
+function NextStep({ day, prompt, timerTarget }: HeroCardProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const runTimerAction = useTimerActions(timerTarget);
+  const caption = t('home.nextStep');
+
+  switch (prompt) {
+    case 'complete':
+      return (
+        <NextAction
+          caption={t('home.complete.message')}
+          prompt={t('home.complete.title')}
+          tone="success"
+        />
+      );
+    case 'drive': {
+      const action = {
+        label: t('timer.actions.startDrive'),
+        icon: SEGMENT_ICONS.drive,
+        onPress: () => runTimerAction('startDrive'),
+      };
+      return <NextAction caption={caption} prompt={t('home.drivePrompt')} action={action} />;
+    }
+    case 'repair':
+    case 'alcohol': {
+      const action = {
+        label: t(`home.${prompt}.action`),
+        onPress: () => openDayStep(navigation, day, BLOCKING_STEPS[prompt]),
+      };
+      return (
+        <NextAction
+          caption={caption}
+          prompt={t(`home.${prompt}.prompt`)}
+          tone="danger"
+          action={action}
+        />
+      );
+    }
+    default: {
+      const action = {
+        label: t(`home.steps.${prompt}.action`),
+        onPress: () => openDayStep(navigation, day, prompt),
+      };
+      return (
+        <NextAction caption={caption} prompt={t(`home.steps.${prompt}.prompt`)} action={action} />
+      );
+    }
+  }
+}
+
+export function HeroCard({ day, prompt, timerTarget }: HeroCardProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const doneCount = DAY_STEPS.filter((step) => isStepDone(day, step)).length;
@@ -73,7 +94,7 @@ export function HeroCard({ day }: { day: WorkDay }): ReactElement {
           ))}
         </View>
       </View>
-      <NextStep day={day} />
+      <NextStep day={day} prompt={prompt} timerTarget={timerTarget} />
     </Card>
   );
 }

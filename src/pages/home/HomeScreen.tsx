@@ -12,11 +12,11 @@ import { ConflictList } from '../history/ConflictList';
 import { NoticesButton } from '../notices/NoticesButton';
 import { ClockBanner } from '../syncStatus/ClockBanner';
 import { SyncStatusRow } from '../syncStatus/SyncStatusRow';
-import { HeroCard } from './HeroCard';
+import { useTimerState } from '../timer/useTimerState';
+import { DayContent } from './DayContent';
 import { NightShiftBanner } from './NightShiftBanner';
 import { NoVehicleContent } from './NoVehicleContent';
 import { Shortcuts } from './Shortcuts';
-import { StatusCards } from './StatusCards';
 import { useCurrentWorkDay } from './useCurrentWorkDay';
 
 function getPartOfDay(time: TimeOfDay): 'morning' | 'afternoon' | 'evening' {
@@ -30,11 +30,14 @@ export function HomeScreen(): ReactElement {
   const now = useNow();
   const today = getJapanDate(now);
   const day = useCurrentWorkDay(now);
+  const timer = useTimerState(now);
+  const runningKind = timer.running?.segment.kind;
+  const greeting = t(`home.greetings.${getPartOfDay(getJapanTime(now))}`);
 
   return (
     <Screen
       isRoot
-      title={t(`home.greetings.${getPartOfDay(getJapanTime(now))}`)}
+      title={runningKind ? t(`home.activities.${runningKind}`) : greeting}
       subtitle={formatDate(today)}
       actions={<NoticesButton />}
     >
@@ -43,14 +46,11 @@ export function HomeScreen(): ReactElement {
       {day ? (
         <>
           {day.date !== today && <NightShiftBanner workDate={day.date} />}
-          <FadeIn>
-            <HeroCard day={day} />
-          </FadeIn>
-          <StatusCards day={day} />
+          <DayContent day={day} timer={timer} />
           <AccidentDeadlines />
           <ExpiryWarnings />
           <SyncStatusRow isHiddenWhenSynced />
-          <FadeIn index={3}>
+          <FadeIn index={4}>
             <Shortcuts />
           </FadeIn>
         </>

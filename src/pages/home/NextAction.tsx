@@ -1,3 +1,4 @@
+import type { Icon } from 'iconsax-react-nativejs';
 import ArrowRight from 'iconsax-react-nativejs/dist/esm/ArrowRight';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -10,7 +11,7 @@ interface NextActionProps {
   caption: string;
   prompt: string;
   tone?: Tone;
-  action?: { label: string; onPress: () => void };
+  action?: { label: string; icon?: Icon; onPress: () => void };
 }
 
 /** The hero card's prompt and its one button. */
@@ -25,7 +26,7 @@ export function NextAction({ caption, prompt, tone, action }: NextActionProps): 
           {prompt}
         </AppText>
       </View>
-      {action && <Button {...action} icon={ArrowRight} />}
+      {action && <Button icon={ArrowRight} {...action} />}
     </>
   );
 }

@@ -2,13 +2,11 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../components/Card';
-import { ErrorState } from '../../components/ErrorState';
-import { Skeleton } from '../../components/Skeleton';
-import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { useAppSelector } from '../../redux/hooks';
 import { selectSyncStatus } from '../../redux/selectors/sync';
 import { selectAllVehicles } from '../../redux/selectors/vehicles';
-import { syncNow } from '../../redux/thunks/sync';
 import { useRootNavigation } from '../../routes/useRootNavigation';
+import { FirstPullState } from '../syncStatus/FirstPullState';
 import { NextAction } from './NextAction';
 import { StatusCards } from './StatusCards';
 
@@ -16,9 +14,7 @@ import { StatusCards } from './StatusCards';
 export function NoVehicleContent(): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useRootNavigation();
-  const dispatch = useAppDispatch();
-  const { hasCompletedFirstPull, isOnline, isSyncing, errorCode } =
-    useAppSelector(selectSyncStatus);
+  const { hasCompletedFirstPull } = useAppSelector(selectSyncStatus);
   const hasDeletedVehicles = useAppSelector(selectAllVehicles).length > 0;
   const isNewAccount = hasCompletedFirstPull && !hasDeletedVehicles;
 
@@ -41,15 +37,5 @@ export function NoVehicleContent(): ReactElement {
     );
   }
 
-  if (isOnline && !errorCode) return <Skeleton heights={[200, 116, 116]} />;
-
-  return (
-    <ErrorState
-      title={t('home.firstPull.failed')}
-      error={{ code: errorCode ?? 'network' }}
-      isRetrying={isSyncing}
-      // A failure updates `errorCode`, which this component shows.
-      onRetry={() => void dispatch(syncNow()).catch(() => undefined)}
-    />
-  );
+  return <FirstPullState skeletonHeights={[200, 116, 116]} />;
 }

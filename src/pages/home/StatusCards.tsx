@@ -6,10 +6,12 @@ import { FadeIn } from '../../components/FadeIn';
 import { StatusCard } from '../../components/StatusCard';
 import { findNextStep, type DayStep, type WorkDay } from '../../domain/workDay/workDay';
 import { useFormatter } from '../../i18n/useFormatter';
+import { useAppSelector } from '../../redux/hooks';
+import { selectPrefilledReport } from '../../redux/selectors/workReports';
 import { openDayStep } from '../../routes/openDayStep';
 import { useRootNavigation } from '../../routes/useRootNavigation';
 import { DAY_STEP_ICONS, getSyncBadge } from '../recordForm/recordAppearance';
-import { describeDayRecord } from './describeDayRecord';
+import { describeDayRecord, describeStartMeter } from './describeDayRecord';
 
 interface StatusCardsProps {
   /** Undefined while there is no vehicle. The cards then lead to vehicle setup. */
@@ -22,11 +24,17 @@ function DayStepCard({ day, step }: StatusCardsProps & { step: DayStep }): React
   const navigation = useRootNavigation();
   const record = day?.[step];
   const missingTone = day && findNextStep(day) === step ? 'accent' : 'neutral';
+  const startMeter = useAppSelector((state) =>
+    day && step === 'report' && !record ? selectPrefilledReport(state, day).startMeter : null,
+  );
   const description = record
     ? describeDayRecord(t, formatter, record)
     : ({
         status: t('common.notRecorded'),
-        caption: t(`home.steps.${step}.hint`),
+        caption:
+          step === 'report'
+            ? describeStartMeter(t, formatter, startMeter)
+            : t(`home.steps.${step}.hint`),
         tone: missingTone,
       } as const);
 

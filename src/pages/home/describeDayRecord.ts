@@ -44,13 +44,28 @@ function describeRollCall(
   return { status: t('home.flagged'), caption, tone: alcoholMgL ? 'danger' : 'warning' };
 }
 
+/** The caption of a report that is missing or in progress. */
+export function describeStartMeter(
+  t: TFunction,
+  formatter: Formatter,
+  startMeter: WorkReport['startMeter'],
+): string {
+  return startMeter == null
+    ? t('home.steps.report.hint')
+    : t('home.fromMeter', { meter: formatter.formatDistance(startMeter) });
+}
+
 function describeReport(
   t: TFunction,
   formatter: Formatter,
-  { distanceKm, salesYen }: WorkReport,
+  { startMeter, distanceKm, salesYen }: WorkReport,
 ): Description {
   if (distanceKm == null) {
-    return { status: t('home.inProgress'), caption: t('home.steps.report.hint'), tone: 'accent' };
+    return {
+      status: t('home.inProgress'),
+      caption: describeStartMeter(t, formatter, startMeter),
+      tone: 'accent',
+    };
   }
   return {
     status: t('home.recorded'),

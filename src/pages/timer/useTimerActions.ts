@@ -1,0 +1,92 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useConfirm } from '../../components/ConfirmProvider';
+import { toInstant } from '../../domain/dates';
+import { listDriveWarnings, type DriveWarning } from '../../domain/driving/driveWarnings';
+import { useNotificationPermissions } from '../../hooks/useNotificationPermissions';
+import { useServices } from '../../hooks/useServices';
+import { useToast } from '../../hooks/useToast';
+import { useFormatter } from '../../i18n/useFormatter';
+import { useAppStore } from '../../redux/hooks';
+import { selectWorkDay } from '../../redux/selectors/workDay';
+import { startSegment, stopSegment, type ReportLocator } from '../../redux/thunks/segments';
+
+/** Without `reportId`, starting a segment creates a report. */
+export type TimerTarget = Omit<ReportLocator, 'reportId'> & { reportId?: string };
+
+export type TimerAction = 'startDrive' | 'startRest' | 'stop';
+
+/** Returns a function that runs a timer action. It ignores calls while one is running. */
+export function useTimerActions(target: TimerTarget): (action: TimerAction) => void {
+  const { t } = useTranslation();
+  const { formatDateTime } = useFormatter();
+  const { clock, haptics, generateId } = useServices();
+  const { requestIfUndetermined } = useNotificationPermissions();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const store = useAppStore();
+  const isBusyRef = useRef(false);
+
+  function listWarnings(): DriveWarning[] {
+    const day = selectWorkDay(store.getState(), target.vehicleId, target.date);
+    return listDriveWarnings({
+      inspection: day.inspection?.data,
+      preRollCall: day.preRollCall?.data,
+      postRollCall: day.postRollCall?.data,
+    });
+  }
+
+  function confirmDismissal(gravest: DriveWarning, warnings: DriveWarning[]): Promise<boolean> {
+    haptics.playResult('warning');
+    return confirm({
+      title: t(`timer.warnings.${gravest}.title`),
+      message: [
+        ...warnings.map((warning) => t(`timer.warnings.${warning}.message`)),
+        t('timer.dismissal.notice'),
+      ].join('\n\n'),
+      confirmLabel: t('timer.dismissal.confirm'),
+      cancelLabel: t('timer.dismissal.cancel'),
+      tone: 'danger',
+    });
+  }
+
+  function describeDismissal(warnings: DriveWarning[]): string {
+    const reasons = warnings.map((warning) => t(`timer.warnings.${warning}.reason`));
+    return t('timer.dismissal.note', {
+      time: formatDateTime(toInstant(clock.now())),
+      reasons: reasons.join(t('timer.dismissal.separator')),
+    });
+  }
+
+  async function startDrive(locator: ReportLocator): Promise<void> {
+    const warnings = listWarnings();
+    const [gravest] = warnings;
+    if (gravest && !(await confirmDismissal(gravest, warnings))) return;
+    await store.dispatch(startSegment(locator, 'drive', gravest && describeDismissal(warnings)));
+    await requestIfUndetermined();
+  }
+
+  async function runAction(action: TimerAction): Promise<void> {
+    if (isBusyRef.current) return;
+    isBusyRef.current = true;
+    haptics.playSelection();
+    const locator = {
+      vehicleId: target.vehicleId,
+      date: target.date,
+      reportId: target.reportId ?? generateId(),
+    };
+    try {
+      if (action === 'startDrive') await startDrive(locator);
+      else
+        await store.dispatch(
+          action === 'stop' ? stopSegment(locator) : startSegment(locator, 'rest'),
+        );
+    } catch (error) {
+      toast.showError(error);
+    }
+    isBusyRef.current = false;
+  }
+
+  return (action) => void runAction(action);
+}
