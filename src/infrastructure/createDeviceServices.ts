@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { openSettings } from 'expo-linking';
@@ -14,6 +13,7 @@ import { createNotifications } from './createNotifications';
 import { exportFiles, printing, sharing } from './documents';
 import { haptics } from './haptics';
 import { imagePicker } from './imagePicker';
+import { keyValueStorage } from './keyValueStorage';
 import { IosDatePicker } from './IosDatePicker';
 import { photoFiles } from './photoFiles';
 import { tokenStore } from './tokenStore';
@@ -33,7 +33,7 @@ export function createDeviceServices(): Services {
     httpAdapter: 'xhr',
     openSocket: openWebSocket,
     tokenStore,
-    storage: AsyncStorage,
+    storage: keyValueStorage,
     network: createNetworkStatus(apiUrl),
     clock: { now: () => Date.now() },
     generateId: randomUUID,
@@ -44,7 +44,7 @@ export function createDeviceServices(): Services {
       openAppSettings: openSettings,
     },
     DatePicker: Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker,
-    notifications: createNotifications(AsyncStorage),
+    notifications: createNotifications(keyValueStorage),
     imagePicker,
     photoFiles,
     exportFiles,
