@@ -19,6 +19,7 @@ const MAX_UPDATED_AT: i64 = (1 << 53) - 1;
 #[into_params(parameter_in = Query)]
 pub struct Mutation {
     /// Epoch milliseconds on the client's clock.
+    #[param(minimum = 0, maximum = 9_007_199_254_740_991_i64)]
     updated_at: i64,
     mutation_id: Uuid,
     /// The `mutationId` of the synced record that the client changed.
@@ -29,6 +30,7 @@ pub struct Mutation {
 #[serde(rename_all = "camelCase")]
 pub struct PutRecordRequest {
     /// Epoch milliseconds on the client's clock.
+    #[schema(minimum = 0, maximum = 9_007_199_254_740_991_i64)]
     updated_at: i64,
     mutation_id: Uuid,
     /// The `mutationId` of the synced record that the client changed.
