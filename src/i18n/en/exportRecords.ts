@@ -41,6 +41,7 @@ export const exportRecords = {
   result: {
     title: 'Your export is ready',
     withoutMoney: 'No sales or expenses',
+    contents: 'Contents',
     separateFiles: 'Or share one file',
     allFiles: 'All CSV files (ZIP)',
     csv: 'Table (CSV)',
@@ -128,7 +129,6 @@ export const exportRecords = {
     missingPhoto: 'This photo has not been uploaded.',
   },
   booleans: { yes: 'Yes', no: 'No' },
-  severities: { minor: 'Minor', serious: 'Serious' },
   units: { yen: 'JPY', minutes: 'min' },
   fields: {
     date: 'Date',

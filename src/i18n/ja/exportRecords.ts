@@ -39,6 +39,7 @@ export const exportRecords: Catalog<typeof english> = {
   result: {
     title: '書き出しが完了しました',
     withoutMoney: '売上・経費なし',
+    contents: '書き出した記録',
     separateFiles: '1つずつ共有',
     allFiles: 'CSV 一式（ZIP）',
     csv: '一覧表（CSV）',
@@ -63,7 +64,7 @@ export const exportRecords: Catalog<typeof english> = {
     introduction:
       'PDF と CSV の両方を、「ファイル」やクラウドなどアプリの外に保存してください。事故の写真は PDF に入ります。',
     periods_one: '期間',
-    periods_other: '3年ごと、{{count}}回に分けて書き出します',
+    periods_other: '期間（3年ごとに全{{count}}回）',
     step: '{{total}}回中 {{number}}回目',
     statuses: { waiting: '未完了', shared: '共有済み' },
     create: 'ファイルを作成',
@@ -125,7 +126,6 @@ export const exportRecords: Catalog<typeof english> = {
     missingPhoto: 'この写真は送信されていません。',
   },
   booleans: { yes: '有', no: '無' },
-  severities: { minor: '軽微', serious: '重大' },
   units: { yen: '円', minutes: '分' },
   fields: {
     date: '日付',

@@ -12,7 +12,7 @@ export type AccidentFields = Record<
 
 export function createAccidentFields(t: TFunction, formatter: Formatter): AccidentFields {
   const factory = new FieldFactory<Accident>(t, formatter);
-  const severityLabels = t('exportRecords.severities', { returnObjects: true });
+  const severityLabels = t('accident.severities', { returnObjects: true });
   return {
     occurredAt: factory.createInstant('occurredAt', (data) => data.occurredAt),
     plate: factory.createText('plate', (data) => data.plate),

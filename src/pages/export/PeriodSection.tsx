@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../components/Card';
 import { Chip, ChipGroup } from '../../components/Chip';
-import { Columns } from '../../components/Columns';
 import { DateField } from '../../components/form/DateField';
 import { Section } from '../../components/Section';
 import { getPresetRange, RANGE_PRESETS } from '../../domain/export/dateRange';
@@ -38,20 +37,19 @@ export function PeriodSection(): ReactElement {
             );
           })}
         </ChipGroup>
-        <Columns>
-          <DateField
-            name="from"
-            label={t('exportRecords.from')}
-            dateStyle="withYear"
-            onChange={showRangeError}
-          />
-          <DateField
-            name="to"
-            label={t('exportRecords.to')}
-            dateStyle="withYear"
-            onChange={showRangeError}
-          />
-        </Columns>
+
+        <DateField
+          name="from"
+          label={t('exportRecords.from')}
+          dateStyle="withYear"
+          onChange={showRangeError}
+        />
+        <DateField
+          name="to"
+          label={t('exportRecords.to')}
+          dateStyle="withYear"
+          onChange={showRangeError}
+        />
       </Card>
     </Section>
   );

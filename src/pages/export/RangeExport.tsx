@@ -23,8 +23,8 @@ import { listMainFiles } from '../../services/export/writeExportFiles';
 import { FormatSection } from './FormatSection';
 import { PeriodSection } from './PeriodSection';
 import { RecordTypesSection } from './RecordTypesSection';
+import { ResultContents } from './ResultContents';
 import { ResultFiles } from './ResultFiles';
-import { SeparateCsvFiles } from './SeparateCsvFiles';
 import { useExport } from './useExport';
 import { useFileActions } from './useFileActions';
 import { VehiclesSection } from './VehiclesSection';
@@ -64,7 +64,7 @@ export function RangeExport({ month }: { month?: IsoMonth }): ReactElement {
         }
       >
         <ResultFiles result={result} actions={fileActions} />
-        {result.zipFile && <SeparateCsvFiles result={result} actions={fileActions} />}
+        <ResultContents result={result} actions={fileActions} />
       </Screen>
     );
   }
@@ -87,9 +87,9 @@ export function RangeExport({ month }: { month?: IsoMonth }): ReactElement {
       hasUnsavedChanges={false}
     >
       <PeriodSection />
+      <FormatSection />
       <RecordTypesSection recordCount={recordCount} />
       {vehicles.length > 1 && <VehiclesSection vehicles={vehicles} />}
-      <FormatSection />
     </FormScreen>
   );
 }

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DATED_RECORD_TYPES } from '../../domain/records/recordTypes';
-import { ChipListField } from './ChipListField';
+import { CheckboxListField } from './CheckboxListField';
 import { formatRecordCount } from './formatRecordCount';
 
 export function RecordTypesSection({ recordCount }: { recordCount: number }): ReactElement {
   const { t } = useTranslation();
   return (
-    <ChipListField
+    <CheckboxListField
       name="types"
       title={t('exportRecords.sections.types')}
       detail={formatRecordCount(t, recordCount)}

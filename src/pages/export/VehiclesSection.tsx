@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { StoredRecord } from '../../domain/records/recordTypes';
-import { ChipListField } from './ChipListField';
+import { CheckboxListField } from './CheckboxListField';
 
 export function VehiclesSection({
   vehicles,
@@ -15,7 +15,7 @@ export function VehiclesSection({
     label: deletedAt ? t('exportRecords.deletedVehicle', { name }) : name,
   }));
   return (
-    <ChipListField
+    <CheckboxListField
       name="excludedVehicleIds"
       title={t('exportRecords.sections.vehicles')}
       options={options}

@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import Refresh2 from 'iconsax-react-nativejs/dist/esm/Refresh2';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -27,8 +28,9 @@ function getStatusBanner(
   isOnline: boolean,
 ): BannerProps | undefined {
   if (progress?.step === 'photos')
-    return { tone: 'accent', title: t('exportRecords.progress.photos', progress) };
-  if (progress) return { tone: 'accent', title: t(`exportRecords.progress.${progress.step}`) };
+    return { tone: 'info', icon: Refresh2, title: t('exportRecords.progress.photos', progress) };
+  if (progress)
+    return { tone: 'info', icon: Refresh2, title: t(`exportRecords.progress.${progress.step}`) };
   if (isOnline) return undefined;
   return {
     tone: 'warning',

@@ -17,7 +17,10 @@ interface TotalColumn {
 }
 
 const DATE_WIDTH = 50;
+const PLACE_WIDTH = 143;
 const METER_WIDTH = 54;
+/** The figures fill this width with or without the money columns. */
+const FIGURES_WIDTH = PAGE_WIDTH - DATE_WIDTH - 2 * PLACE_WIDTH;
 const MERGED_CELL: Cell = { text: '', style: 'merged' };
 
 function listTotalColumns({
@@ -33,6 +36,11 @@ function listTotalColumns({
     { field: fields.salesYen, width: 58, format: formatter.formatYen },
     { field: fields.expenses, width: 54, format: formatter.formatYen },
   ].filter(({ field }) => !(field.isMoney && content.omitsMoney));
+}
+
+function scaleWidths(widths: number[], totalWidth: number): number[] {
+  const sum = widths.reduce((first, second) => first + second);
+  return widths.map((width) => Math.floor((width * totalWidth) / sum));
 }
 
 function formatTimeAndPlace(
@@ -53,10 +61,11 @@ function buildTable(context: SheetContext, reports: WorkReport[]): Table {
     fields: { work_report: fields },
   } = context;
   const totalColumns = listTotalColumns(context);
-  const figureWidths = [METER_WIDTH, METER_WIDTH, ...totalColumns.map(({ width }) => width)];
-  const placeWidth =
-    figureWidths.reduce((rest, width) => rest - width, PAGE_WIDTH - DATE_WIDTH) / 2;
-  const columnWidths = [DATE_WIDTH, placeWidth, placeWidth, ...figureWidths];
+  const figureWidths = scaleWidths(
+    [METER_WIDTH, METER_WIDTH, ...totalColumns.map(({ width }) => width)],
+    FIGURES_WIDTH,
+  );
+  const columnWidths = [DATE_WIDTH, PLACE_WIDTH, PLACE_WIDTH, ...figureWidths];
   const valuesByReport = reports.map((report) =>
     totalColumns.map(({ field }) => field.getValue(report)),
   );

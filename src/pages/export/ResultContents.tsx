@@ -10,28 +10,32 @@ import { RECORD_ICONS } from '../recordForm/recordAppearance';
 import { formatRecordCount } from './formatRecordCount';
 import type { ResultProps } from './ResultFiles';
 
-/** The CSV files inside the ZIP, each of which can be shared alone. */
-export function SeparateCsvFiles({ result, actions }: ResultProps): ReactElement {
+/** The number of records of each type. Each CSV file inside a ZIP can be shared alone. */
+export function ResultContents({ result, actions }: ResultProps): ReactElement {
   const { t } = useTranslation();
+  const { content, csvFiles, zipFile } = result;
   return (
-    <Section title={t('exportRecords.result.separateFiles')}>
+    <Section title={t(`exportRecords.result.${zipFile ? 'separateFiles' : 'contents'}`)}>
       <ListGroup>
-        {result.csvFiles.map(({ type, file }) => {
+        {content.types.map((type) => {
           const name = t(`common.recordTypes.${type}`);
+          const file = zipFile && csvFiles.find((csvFile) => csvFile.type === type)?.file;
           return (
             <ListRow
               key={type}
               icon={RECORD_ICONS[type]}
               title={name}
-              subtitle={formatRecordCount(t, result.content.records[type].length)}
+              value={formatRecordCount(t, content.records[type].length)}
               accessory={
-                <IconButton
-                  variant="plain"
-                  tone="accent"
-                  icon={ExportCurve}
-                  label={t('exportRecords.result.shareFile', { name })}
-                  onPress={() => actions.shareFile(file)}
-                />
+                file && (
+                  <IconButton
+                    variant="plain"
+                    tone="accent"
+                    icon={ExportCurve}
+                    label={t('exportRecords.result.shareFile', { name })}
+                    onPress={() => actions.shareFile(file)}
+                  />
+                )
               }
             />
           );

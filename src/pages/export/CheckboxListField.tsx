@@ -2,11 +2,12 @@ import { useField } from 'formik';
 import type { ReactElement } from 'react';
 
 import { Card } from '../../components/Card';
-import { Chip, ChipGroup } from '../../components/Chip';
+import { ChipGroup } from '../../components/Chip';
 import { FieldFrame } from '../../components/form/FieldFrame';
 import { Section } from '../../components/Section';
+import { Checkbox } from './Checkbox';
 
-interface ChipListFieldProps {
+interface CheckboxListFieldProps {
   name: string;
   title: string;
   detail?: string;
@@ -15,14 +16,14 @@ interface ChipListFieldProps {
   listedState: 'checked' | 'unchecked';
 }
 
-/** A section of checkbox chips. The form value is a list of option values. */
-export function ChipListField({
+/** A section of checkboxes. The form value is a list of option values. */
+export function CheckboxListField({
   name,
   title,
   detail,
   options,
   listedState,
-}: ChipListFieldProps): ReactElement {
+}: CheckboxListFieldProps): ReactElement {
   const [{ value: listedValues }, , { setValue, setTouched }] = useField<string[]>(name);
 
   function toggleOption(value: string): void {
@@ -40,11 +41,11 @@ export function ChipListField({
         <FieldFrame name={name} label={title} isLabelHidden>
           <ChipGroup>
             {options.map(({ value, label }) => (
-              <Chip
+              <Checkbox
                 key={value}
-                role="checkbox"
+
                 label={label}
-                isSelected={listedValues.includes(value) === (listedState === 'checked')}
+                isChecked={listedValues.includes(value) === (listedState === 'checked')}
                 onPress={() => toggleOption(value)}
               />
             ))}
