@@ -73,13 +73,13 @@ export const timer = {
       reason: 'alcohol reading above 0',
     },
     no_inspection: {
-      title: 'The inspection is not recorded',
-      message: 'The law requires a daily inspection before you drive.',
+      title: 'Inspect the vehicle first',
+      message: 'No inspection is recorded. The law requires one before you drive.',
       reason: 'no inspection',
     },
     no_pre_roll_call: {
-      title: 'The pre roll call is not recorded',
-      message: 'The law requires a roll call before you start work.',
+      title: 'Do the roll call first',
+      message: 'No pre roll call is recorded. The law requires one before you start work.',
       reason: 'no pre roll call',
     },
   },

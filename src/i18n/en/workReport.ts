@@ -25,10 +25,11 @@ export const workReport = {
   deliveries: 'Deliveries',
   sales: 'Sales',
   units: { deliveries: 'pcs', yen: 'yen' },
-  expenses: { total: 'Total {{amount}}', remove: 'Remove {{category}}' },
+  expenses: { total: 'Total {{amount}}', add: 'Add {{category}}', remove: 'Remove {{category}}' },
   route: { showMore: '{{hiddenCount}} more' },
   startedAt: 'Work started',
   endedAt: 'Work ended',
+  endedAtHint: 'Filled in when you save with the end meter on the day.',
   startLocation: 'Start location',
   endLocation: 'End location',
   longDistance: {

@@ -51,11 +51,10 @@ export const timer: Catalog<typeof english> = {
     message: '業務記録と430タイマーの計算から除かれます。',
   },
   abandoned: {
-    title: 'タイマーが止められていません',
+    title: 'タイマーが動いたままです',
     messages: {
-      drive:
-        '{{start}}に始めた運転の終了時刻を入力してください。入力するまで運転時間には含めません。',
-      rest: '{{start}}に始めた休憩の終了時刻を入力してください。入力するまで休憩時間には含めません。',
+      drive: '{{start}}に始めた運転の終了時刻を入力してください。それまでは集計しません。',
+      rest: '{{start}}に始めた休憩の終了時刻を入力してください。それまでは集計しません。',
     },
     action: '終了時刻を入力',
     sheetTitle: '終了時刻を入力',
@@ -72,18 +71,18 @@ export const timer: Catalog<typeof english> = {
       reason: 'アルコール検知',
     },
     no_inspection: {
-      title: '日常点検が未記録です',
-      message: '運行前の日常点検は法令で義務づけられています。',
+      title: '先に日常点検をしてください',
+      message: '日常点検の記録がありません。運行前の点検は法令上の義務です。',
       reason: '日常点検が未記録',
     },
     no_pre_roll_call: {
-      title: '業務前点呼が未記録です',
-      message: '業務前の点呼は法令で義務づけられています。',
+      title: '先に点呼をしてください',
+      message: '業務前点呼の記録がありません。出発前の点呼は法令上の義務です。',
       reason: '業務前点呼が未記録',
     },
   },
   dismissal: {
-    notice: 'このまま運転すると、業務記録のメモに残ります。',
+    notice: '運転すると業務記録のメモに残ります。',
     confirm: 'それでも運転する',
     cancel: '運転しない',
     note: '{{time}} 警告を確認のうえ運転開始（{{reasons}}）',

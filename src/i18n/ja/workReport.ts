@@ -28,10 +28,11 @@ export const workReport: Catalog<typeof english> = {
   deliveries: '配達件数',
   sales: '売上',
   units: { deliveries: '件', yen: '円' },
-  expenses: { total: '合計 {{amount}}', remove: '{{category}}を削除' },
+  expenses: { total: '合計 {{amount}}', add: '{{category}}を追加', remove: '{{category}}を削除' },
   route: { showMore: 'ほか{{hiddenCount}}件' },
   startedAt: '開始日時',
   endedAt: '終了日時',
+  endedAtHint: '当日に終了メーターを保存すると自動で入ります。',
   startLocation: '開始地点',
   endLocation: '終了地点',
   longDistance: {

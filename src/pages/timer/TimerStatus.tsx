@@ -35,10 +35,7 @@ export function TimerStatus({ kind }: { kind: Segment['kind'] }): ReactElement {
       <TimerGauge kind={kind} counters={counters} />
       <View style={[styles.text, isCompact ? styles.stackedText : styles.sideText]}>
         <Badge label={badge} tone={tone} />
-        <AppText
-          variant={isNarrow ? 'value' : 'heading'}
-          tone={tone === 'danger' ? tone : undefined}
-        >
+        <AppText variant={isNarrow ? 'value' : 'heading'} tone={isUrgent ? tone : undefined}>
           {headline}
         </AppText>
         <AppText variant="caption" tone="neutral">

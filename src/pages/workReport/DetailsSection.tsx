@@ -21,7 +21,12 @@ export function DetailsSection(): ReactElement {
           defaultDate={values.date}
         />
         <TextField name="startLocation" label={t('workReport.startLocation')} icon={Location} />
-        <DateTimeField name="endedAt" label={t('workReport.endedAt')} defaultDate={values.date} />
+        <DateTimeField
+          name="endedAt"
+          hint={values.endedAt ? undefined : t('workReport.endedAtHint')}
+          label={t('workReport.endedAt')}
+          defaultDate={values.date}
+        />
         <TextField name="endLocation" label={t('workReport.endLocation')} icon={Location} />
         <TextField name="note" label={t('common.note')} isOptional multiline />
       </Card>

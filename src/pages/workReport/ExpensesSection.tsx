@@ -5,19 +5,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/Card';
-import { Chip, ChipGroup } from '../../components/Chip';
 import { NumberField } from '../../components/form/NumberField';
 import { IconButton } from '../../components/IconButton';
 import { Section } from '../../components/Section';
 import { parseIntegerInput } from '../../domain/numberInput';
 import type { Expense } from '../../domain/records/recordTypes';
-import {
-  EXPENSE_CATEGORIES,
-  MAX_EXPENSE_COUNT,
-} from '../../domain/records/schemas/workReportSchema';
+import { MAX_EXPENSE_COUNT } from '../../domain/records/schemas/workReportSchema';
 import { sumExpenses } from '../../domain/workReport/totals';
 import { useFormatter } from '../../i18n/useFormatter';
 import { SPACING } from '../../theme/metrics';
+import { ExpenseCategoryButtons } from './ExpenseCategoryButtons';
 import type { ReportFormValues } from './reportForm';
 
 export function ExpensesSection(): ReactElement {
@@ -79,17 +76,7 @@ export function ExpensesSection(): ReactElement {
             </View>
           );
         })}
-        {expenses.length < MAX_EXPENSE_COUNT && (
-          <ChipGroup>
-            {EXPENSE_CATEGORIES.map((category) => (
-              <Chip
-                key={category}
-                label={`+ ${t(`common.expenseCategories.${category}`)}`}
-                onPress={() => addExpense(category)}
-              />
-            ))}
-          </ChipGroup>
-        )}
+        {expenses.length < MAX_EXPENSE_COUNT && <ExpenseCategoryButtons onPress={addExpense} />}
       </Card>
     </Section>
   );

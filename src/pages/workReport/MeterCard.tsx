@@ -25,7 +25,7 @@ export function MeterCard({
 }): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatDistance } = useFormatter();
-  const { values, setFieldValue } = useFormikContext<ReportFormValues>();
+  const { values, initialValues, touched, setFieldValue } = useFormikContext<ReportFormValues>();
   const previous = useAppSelector((state) => selectPreviousReport(state, values, record));
   const next = useAppSelector((state) => selectNextReport(state, values, record));
   const initialOdometer = useAppSelector(
@@ -34,8 +34,11 @@ export function MeterCard({
   const startMeter = parseIntegerInput(values.startMeter);
   const endMeter = parseIntegerInput(values.endMeter);
   const distanceKm = getDistance(startMeter, endMeter);
-  const previousMismatch = findMeterMismatch(previous?.endMeter, startMeter);
-  // A half-typed end meter always disagrees with the next report.
+  // A half-typed reading always disagrees with the neighbouring report.
+  const isStartEntered = touched.startMeter || values.startMeter === initialValues.startMeter;
+  const previousMismatch = isStartEntered
+    ? findMeterMismatch(previous?.endMeter, startMeter)
+    : null;
   const nextMismatch = distanceKm === null ? null : findMeterMismatch(endMeter, next?.startMeter);
 
   function describeStartMeter(): string {
