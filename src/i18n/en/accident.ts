@@ -19,7 +19,7 @@ export const accident = {
   severity: 'Severity',
   severities: { minor: 'Minor', serious: 'Serious' },
   severityHint:
-    'Serious: a death or serious injury. An overturn, a fire, or a breakdown or illness that stops the run must be reported too, even with nobody hurt.',
+    'Choose Serious for a death or serious injury, and also for an overturn, a fire, or a breakdown or illness that stops the run. These must be reported.',
   photos: 'Photos',
   photosHint: 'The whole scene, the damage and the other number plate.',
   injuredCount: 'People injured',
@@ -37,7 +37,6 @@ export const accident = {
       street: 'Street',
       parking: 'Car park',
       delivery: 'Delivery address',
-      expressway: 'Expressway',
     },
     description: {
       rearEnded: 'Hit from behind',

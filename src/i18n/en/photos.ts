@@ -7,7 +7,7 @@ export const photos = {
     uploaded: 'Uploaded',
     unavailable: 'Could not load the photo',
     pending: 'On this phone, not uploaded yet',
-    failed: 'Upload failed. It is safe on this phone and will be sent again.',
+    failed: 'Upload failed. It is kept and will be sent again.',
   },
   retryUpload: 'Upload now',
   addFailed: 'Could not add the photo',

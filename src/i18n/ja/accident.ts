@@ -6,8 +6,7 @@ export const accident: Catalog<typeof english> = {
   save: '事故の記録を保存',
   safetyFirst: {
     title: 'まず安全の確保を',
-    message:
-      'けが人の救護（119番）、二次事故の防止、警察への連絡（110番）が先です。記録はそのあとで構いません。',
+    message: 'けが人の救護（119番）と警察への連絡（110番）が先です。記録はあとで構いません。',
   },
   sections: {
     harm: 'けがと損害',
@@ -22,7 +21,7 @@ export const accident: Catalog<typeof english> = {
   severity: '事故の程度',
   severities: { minor: '軽微', serious: '重大' },
   severityHint:
-    '重大：死者や重傷者が出た事故。横転・火災、故障や体調不良による運行中止は、けが人がいなくても報告の対象です。',
+    '死者や重傷者が出た事故は「重大」です。横転・火災、故障や体調不良による運行中止も報告の対象なので、「重大」を選んでください。',
   photos: '写真',
   photosHint: '現場の全体、損傷した箇所、相手のナンバーを撮っておきましょう。',
   injuredCount: '負傷者数',
@@ -37,10 +36,9 @@ export const accident: Catalog<typeof english> = {
   suggestions: {
     location: {
       intersection: '交差点',
-      street: '一般道',
+      street: '路上',
       parking: '駐車場',
       delivery: '配達先',
-      expressway: '高速道路',
     },
     description: {
       rearEnded: '追突された',
@@ -59,7 +57,7 @@ export const accident: Catalog<typeof english> = {
   },
   report: {
     dueBy: '{{date}}までに報告',
-    duty: '報告の対象となる事故は、30日以内に運輸支局へ報告書を提出します。特に重大な事故は、24時間以内に電話での速報も必要です。迷ったら運輸支局に確認してください。',
+    duty: '対象の事故は、30日以内に運輸支局へ報告書を提出します。特に重大な事故は、24時間以内の電話連絡も必要です。迷ったら運輸支局に確認しましょう。',
     reportedOn: '報告した日',
     reportedOnHint: '入力するまで、ホームに残り日数を表示します。',
     clear: '報告した日を消す',
@@ -70,6 +68,6 @@ export const accident: Catalog<typeof english> = {
   draft: {
     homeTitle: '入力途中の事故の記録',
     restoredTitle: '入力途中の内容を復元しました',
-    restoredMessage: 'まだ保存されていません。内容を確認して保存してください。',
+    restoredMessage: '内容を確認して保存してください。',
   },
 };

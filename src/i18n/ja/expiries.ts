@@ -26,11 +26,11 @@ export const expiries: Catalog<typeof english> = {
   notificationHint: '{{dayCount}}日前と当日の9:00に通知します。',
   untracked: '未登録の期限',
   empty: {
-    title: '期限はまだありません',
-    message: '登録しておくと、期限が近づいたときにお知らせします。',
+    title: '期限が登録されていません',
+    message: '登録すると、期限の前にお知らせします。',
   },
   renewal: {
-    action: '更新しました',
+    action: '更新済みにする',
     proposed: '次の期限は{{date}}',
     check: '一般的な期間で計算しています。新しい書類の日付を確認してから保存してください。',
   },

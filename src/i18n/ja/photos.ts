@@ -10,7 +10,7 @@ export const photos: Catalog<typeof english> = {
     uploaded: '送信済み',
     unavailable: '写真を読み込めませんでした',
     pending: '未送信（端末に保存済み）',
-    failed: '送信できませんでした。端末に残してあり、自動で再送します。',
+    failed: '送信できませんでした。あとで自動的に再送します。',
   },
   retryUpload: '今すぐ再送する',
   addFailed: '写真を追加できませんでした',

@@ -43,7 +43,7 @@ export function ExpiryCard({
 
   return (
     <PressableScale
-      label={[title, statusText, daysLeftText, dueDateText, details, syncBadge?.label]
+      label={[title, statusText, syncBadge?.label, daysLeftText, dueDateText, details]
         .filter(Boolean)
         .join(', ')}
       onPress={() => navigation.navigate('ExpiryForm', { expiryId: record.id })}

@@ -28,14 +28,14 @@ import type { ScreenProps } from '../../routes/RootStackParamList';
 import { DeleteButton } from '../recordForm/DeleteButton';
 import { RecordStatusBanner } from '../recordForm/RecordStatusBanner';
 import { VehicleSelectField } from '../recordForm/VehicleSelectField';
-import { EXPIRY_TONES, formatDaysLeft } from './expiryAppearance';
+import { formatDaysLeft } from './expiryAppearance';
 
 export function ExpiryFormScreen({
   navigation,
   route: { params },
 }: ScreenProps<'ExpiryForm'>): ReactElement {
   const { t } = useTranslation();
-  const { formatDate } = useFormatter();
+  const { formatDate, joinParts } = useFormatter();
   const toast = useToast();
   const today = useToday();
   const { record, save, remove } = useRecordEditor('expiry_item', useRecordId(params.expiryId));
@@ -61,7 +61,12 @@ export function ExpiryFormScreen({
   });
   const { kind, vehicleId, dueDate } = form.formik.values;
   const { belongsToVehicle, warningDayCount } = EXPIRY_RULES[kind];
-  const status = dueDate && getExpiryStatus({ kind, dueDate }, today);
+  const subtitle = dueDate
+    ? joinParts(
+        t(`expiries.statuses.${getExpiryStatus({ kind, dueDate }, today)}`),
+        formatDaysLeft(t, today, dueDate),
+      )
+    : undefined;
 
   function proposeRenewal(currentDueDate: IsoDate): void {
     const nextDueDate = proposeNextDueDate({ kind, dueDate: currentDueDate }, today);
@@ -74,11 +79,7 @@ export function ExpiryFormScreen({
       form={form}
       title={t(params.expiryId ? 'expiries.edit' : 'expiries.add')}
       submitLabel={t('expiries.save')}
-      footerBanner={
-        dueDate && status
-          ? { tone: EXPIRY_TONES[status], title: formatDaysLeft(t, today, dueDate) }
-          : undefined
-      }
+      subtitle={subtitle}
     >
       <RecordStatusBanner record={record} />
       {params.expiryId && dueDate === form.formik.initialValues.dueDate && dueDate && (

@@ -47,6 +47,8 @@ export function PhotoField({
     onPickerToggle,
   });
   const remainingCount = maxCount - urls.length;
+  const limitHint =
+    remainingCount === 0 && maxCount > 1 ? t('photos.limit', { maxCount }) : undefined;
 
   async function removePhoto(url: string): Promise<void> {
     // A photo from the camera exists nowhere else.
@@ -62,10 +64,7 @@ export function PhotoField({
   }
 
   return (
-    <FieldFrame
-      {...fieldProps}
-      hint={remainingCount === 0 && maxCount > 1 ? t('photos.limit', { maxCount }) : hint}
-    >
+    <FieldFrame {...fieldProps} hint={urls.length === 0 ? hint : limitHint}>
       {urls.map((url, index) => (
         <PhotoRow
           key={url}

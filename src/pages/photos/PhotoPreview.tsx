@@ -37,7 +37,7 @@ function FullPhoto({ url, name }: { url: string; name: string }): ReactElement {
       {photo.status === 'loaded' && (
         <Image
           accessible
-          alt={name}
+          accessibilityLabel={name}
           source={photo.uri}
           contentFit="contain"
           cachePolicy="memory"
@@ -96,7 +96,7 @@ export function PhotoPreview({ urls, initialIndex, onClose }: PhotoPreviewProps)
 }
 
 const styles = StyleSheet.create({
-  photoContainer: { flexGrow: 1, justifyContent: 'center' },
+  photoContainer: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: SPACING.screen },
   pager: {
     flexDirection: 'row',
     alignItems: 'center',
