@@ -30,7 +30,7 @@ export const history = {
     badge: 'Two versions',
     changed: 'Changed on two phones',
     deleted: 'Deleted on one phone, changed on another',
-    formMessage: 'This shows only the later change. Compare both and keep the right one.',
+    formMessage: 'This is the later change. Compare both and keep the right one.',
     compare: 'Compare versions',
     more_one: '{{count}} more record has two versions.',
     more_other: '{{count}} more records have two versions.',
@@ -45,7 +45,8 @@ export const history = {
     showShared_one: 'Show the {{count}} field that is the same',
     showShared_other: 'Show the {{count}} fields that are the same',
     value: '{{label}}, version {{letter}}: {{value}}',
-    deletedValue: '(deleted)',
+    survivingContent: 'What version {{letter}} holds',
+    keepDeletion: 'Delete',
     keep: 'Keep {{letter}}',
     kept: 'Version kept',
     identical: {

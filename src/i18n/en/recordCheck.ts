@@ -1,6 +1,6 @@
 export const recordCheck = {
   title: 'Record check',
-  subtitle: 'What the law requires and is still missing',
+  subtitle: 'Gaps in the required records',
   incomplete_one: '{{count}} day needs attention',
   incomplete_other: '{{count}} days need attention',
   progress: '{{completeCount}} of {{dayCount}} recorded days complete',
@@ -8,9 +8,8 @@ export const recordCheck = {
   underWay: 'A day that is still under way is checked once it is over.',
   complete: {
     title: 'Nothing is missing',
-    message_one: 'The one recorded day of this month has every required record and field.',
-    message_other:
-      'All {{count}} recorded days of this month have every required record and field.',
+    message_one: '{{count}} day checked, with every required record and field.',
+    message_other: '{{count}} days checked, with every required record and field.',
   },
   empty: {
     title: 'No days to check',

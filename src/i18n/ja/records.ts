@@ -22,7 +22,7 @@ export const records: Catalog<typeof english> = {
   },
   noMatches: {
     title: '該当する記録がありません',
-    message: '種類や車両を選び直すか、記録を追加してください。',
+    message: '種類や車両を選び直してください。',
   },
   emptyDay: 'この日の記録はありません。',
   emptyFilteredDay: 'この日には、条件に合う記録がありません。',

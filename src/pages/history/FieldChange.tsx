@@ -9,7 +9,7 @@ import { createStyleHook } from '../../theme/createStyleHook';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
 
-/** A field's old value, struck through, and its new value. */
+/** A field's old value and its new value. */
 export function FieldChange({ label, first, second }: FieldComparison): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
@@ -27,11 +27,13 @@ export function FieldChange({ label, first, second }: FieldComparison): ReactEle
         {label}
       </AppText>
       <View style={styles.values}>
-        <AppText tone="neutral" style={[styles.text, first !== '' && styles.replaced]}>
+        <AppText tone="neutral" style={styles.text}>
           {before}
         </AppText>
         <View style={styles.after}>
-          <ArrowRight size={16} color={colors.textSecondary} />
+          <View>
+            <ArrowRight size={16} color={colors.textSecondary} />
+          </View>
           <AppText variant="bodyStrong" style={styles.text}>
             {after}
           </AppText>
@@ -58,6 +60,5 @@ const useStyles = createStyleHook((colors) =>
     },
     after: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: SPACING.smallGap },
     text: { flexShrink: 1 },
-    replaced: { textDecorationLine: 'line-through' },
   }),
 );

@@ -4,9 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Columns } from '../../components/Columns';
+import { hasWarning } from '../../domain/recordList/recordDays';
 import type { FieldComparison } from '../../i18n/recordFields/createContentComparer';
-import { createStyleHook } from '../../theme/createStyleHook';
 import { RADIUS, SPACING } from '../../theme/metrics';
+import { useTheme } from '../../theme/ThemeProvider';
 import type { Candidate } from './listCandidates';
 
 interface FieldDifferenceProps {
@@ -17,19 +18,21 @@ interface FieldDifferenceProps {
 
 /** A field on which two versions disagree, with each value in its version's column. */
 export function FieldDifference({ field, first, second }: FieldDifferenceProps): ReactElement {
-  const styles = useStyles();
+  const { colors } = useTheme();
   const { t } = useTranslation();
 
   function renderValue({ letter, content }: Candidate, text: string): ReactElement {
-    const value = text || t(content ? 'history.blank' : 'history.conflict.deletedValue');
+    const value = text || t('history.blank');
+    const filledTone = content && hasWarning(content) ? 'danger' : 'accent';
+    const tone = text ? filledTone : 'neutral';
     return (
       <View
         accessible
         role="group"
         aria-label={t('history.conflict.value', { label: field.label, letter, value })}
-        style={[styles.cell, text !== '' && styles.marked]}
+        style={[styles.cell, { backgroundColor: colors.tones[tone].background }]}
       >
-        <AppText variant="label" tone={text ? 'accent' : 'neutral'}>
+        <AppText variant="label" tone={tone}>
           {letter}
         </AppText>
         <AppText
@@ -56,19 +59,15 @@ export function FieldDifference({ field, first, second }: FieldDifferenceProps):
   );
 }
 
-const useStyles = createStyleHook((colors) =>
-  StyleSheet.create({
-    field: { gap: 6 },
-    cell: {
-      flexGrow: 1,
-      flexDirection: 'row',
-      alignItems: 'baseline',
-      gap: SPACING.smallGap,
-      padding: 10,
-      borderRadius: RADIUS.icon,
-      backgroundColor: colors.inputBackground,
-    },
-    marked: { backgroundColor: colors.tones.accent.background },
-    value: { flex: 1 },
-  }),
-);
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  cell: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    gap: SPACING.smallGap,
+    padding: 10,
+    borderRadius: RADIUS.icon,
+  },
+  value: { flex: 1 },
+});

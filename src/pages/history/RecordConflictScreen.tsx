@@ -75,7 +75,11 @@ export function RecordConflictScreen({
       {[current, other].map((candidate) => (
         <Button
           key={candidate.mutationId}
-          label={t('history.conflict.keep', { letter: candidate.letter })}
+          label={
+            candidate.content
+              ? t('history.conflict.keep', { letter: candidate.letter })
+              : t('history.conflict.keepDeletion')
+          }
           onPress={() => keepVersion(candidate)}
           style={styles.button}
         />

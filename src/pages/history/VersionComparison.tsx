@@ -17,7 +17,7 @@ interface VersionComparisonProps {
   comparison: ContentComparison;
 }
 
-/** Two versions side by side. The fields on which they agree are folded away. */
+/** Two versions side by side. Against a deletion, the other version is listed in full. */
 export function VersionComparison({
   current,
   other,
@@ -34,13 +34,25 @@ export function VersionComparison({
           <CandidateHeader candidate={other} isCurrent={false} />
         </Columns>
       </Card>
-      <Section title={t('history.conflict.differences')} detail={String(differences.length)}>
-        <Card>
-          {differences.map((field) => (
-            <FieldDifference key={field.label} field={field} first={current} second={other} />
-          ))}
-        </Card>
-      </Section>
+      {current.content && other.content ? (
+        <Section title={t('history.conflict.differences')} detail={String(differences.length)}>
+          <Card>
+            {differences.map((field) => (
+              <FieldDifference key={field.label} field={field} first={current} second={other} />
+            ))}
+          </Card>
+        </Section>
+      ) : (
+        <Section
+          title={t('history.conflict.survivingContent', {
+            letter: (current.content ? current : other).letter,
+          })}
+        >
+          <Card>
+            <FieldValues fields={differences} />
+          </Card>
+        </Section>
+      )}
       {matches.length > 0 && !areMatchesShown && (
         <Button
           label={t('history.conflict.showShared', { count: matches.length })}

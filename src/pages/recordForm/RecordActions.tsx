@@ -1,12 +1,9 @@
-import Clock from 'iconsax-react-nativejs/dist/esm/Clock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow } from '../../components/ListRow';
 import type { DatedRecordType, StoredRecord } from '../../domain/records/recordTypes';
-import { useRootNavigation } from '../../routes/useRootNavigation';
 import { DeleteButton } from './DeleteButton';
-import { getSyncBadge } from './recordAppearance';
+import { HistoryRow } from './HistoryRow';
 import { useDeleteConfirmation } from './useDeleteConfirmation';
 
 interface RecordActionsProps {
@@ -22,19 +19,12 @@ export function RecordActions({
   allowExit,
 }: RecordActionsProps): ReactElement | null {
   const { t } = useTranslation();
-  const navigation = useRootNavigation();
   const getDeleteConfirmation = useDeleteConfirmation();
   if (!record) return null;
 
   return (
     <>
-      <ListRow
-        icon={Clock}
-        tone="neutral"
-        title={t('recordForm.history')}
-        badges={[getSyncBadge(t, record)]}
-        onPress={() => navigation.navigate('RecordHistory', { type: record.type, id: record.id })}
-      />
+      <HistoryRow record={record} />
       <DeleteButton
         label={t('recordForm.delete.action')}
         {...getDeleteConfirmation(record)}

@@ -12,7 +12,7 @@ import { useFormatter } from '../../i18n/useFormatter';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { RADIUS, SIZE } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
-import { RECORD_TYPE_TONES } from './recordTypeTones';
+import { getDotColor } from './recordTypeTones';
 
 /** Seven columns leave no room for larger text. */
 export const MAX_CALENDAR_FONT_SCALE = 1.3;
@@ -76,10 +76,7 @@ export function CalendarDay({ date: dateData }: { date?: DateData }): ReactEleme
       </View>
       <View style={styles.dots}>
         {types.map((type) => (
-          <View
-            key={type}
-            style={[styles.dot, { backgroundColor: colors.tones[RECORD_TYPE_TONES[type]].text }]}
-          />
+          <View key={type} style={[styles.dot, { backgroundColor: getDotColor(colors, type) }]} />
         ))}
       </View>
     </PressableScale>

@@ -9,7 +9,7 @@ import type { RecordFilter } from '../../redux/selectors/recordDays';
 import { selectAllVehicles } from '../../redux/selectors/vehicles';
 import { SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
-import { RECORD_TYPE_TONES } from './recordTypeTones';
+import { getDotColor } from './recordTypeTones';
 
 interface RecordFiltersProps {
   filter: RecordFilter;
@@ -44,7 +44,7 @@ export function RecordFilters({ filter, onChange }: RecordFiltersProps): ReactEl
       <ChipRow label={t('records.typeFilter')}>
         {[null, ...DATED_RECORD_TYPES].map((type) => {
           const isSelected = type === filter.type;
-          const dotColor = type ? colors.tones[RECORD_TYPE_TONES[type]].text : undefined;
+          const dotColor = type ? getDotColor(colors, type) : undefined;
           return (
             <Chip
               key={type}
@@ -80,5 +80,5 @@ const styles = StyleSheet.create({
   filters: { gap: SPACING.smallGap },
   // The chips scroll out to the edges of the screen.
   scroll: { marginHorizontal: -SPACING.screen },
-  chips: { flexDirection: 'row', gap: 6, paddingHorizontal: SPACING.screen },
+  chips: { flexDirection: 'row', gap: 4, paddingHorizontal: SPACING.screen },
 });
