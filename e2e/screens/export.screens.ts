@@ -33,6 +33,7 @@ async function openHistoryExport({ page, t }) {
 scene('form and results', async ({ startApp, capture }) => {
   const { page, t } = await startApp({ records: RECORDS });
   await getButton(page, t('home.shortcuts.export')).click();
+  await page.getByRole('checkbox', { name: t('common.recordTypes.accident') }).click();
   await capture('form');
 
   await page.getByRole('switch').click();

@@ -25,7 +25,7 @@ export function getFullSelection(range: DateRange): ExportSelection {
 }
 
 /** In chronological order. A type that was not selected has no records. */
-export type ExportRecords = { [Type in DatedRecordType]: readonly RecordDataMap[Type][] };
+type ExportRecords = { [Type in DatedRecordType]: readonly RecordDataMap[Type][] };
 
 /** Everything that the files of one export are built from. */
 export interface ExportContent extends Omit<ExportSelection, 'excludedVehicleIds'> {

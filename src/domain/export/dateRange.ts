@@ -16,7 +16,7 @@ export interface DateRange {
 }
 
 export const RANGE_PRESETS = ['thisMonth', 'lastMonth', 'last12Months', 'lastYear'] as const;
-export type RangePreset = (typeof RANGE_PRESETS)[number];
+type RangePreset = (typeof RANGE_PRESETS)[number];
 
 const MAX_RANGE_YEARS = 3;
 

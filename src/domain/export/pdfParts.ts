@@ -5,7 +5,7 @@ import type { ExportContent } from './ExportContent';
  * The HTML of a PDF holds its photos as base64, about 0.5 MB each, and the web view decodes each
  * into about 8 MB. This limit keeps one PDF within the memory of an inexpensive phone.
  */
-export const MAX_PHOTOS_PER_PDF = 15;
+const MAX_PHOTOS_PER_PDF = 15;
 
 export function listPhotoUrls({ records }: ExportContent): string[] {
   return records.accident.flatMap(({ photoUrls }) => photoUrls);

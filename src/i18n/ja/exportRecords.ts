@@ -18,7 +18,7 @@ export const exportRecords: Catalog<typeof english> = {
     csv: 'Excel や会計ソフトで開ける、種類ごとの表です。',
   },
   omitMoney: '売上・経費を含めない',
-  omitMoneyHint: '監査や荷主への提出に',
+  omitMoneyHint: '監査や荷主への提出用',
   submit: { pdf: 'PDF を書き出す', csv: 'CSV を書き出す' },
   validation: {
     reversedRange: '終了日が開始日より前になっています',

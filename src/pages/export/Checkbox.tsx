@@ -1,7 +1,7 @@
 import Stop from 'iconsax-react-nativejs/dist/esm/Stop';
 import TickSquare from 'iconsax-react-nativejs/dist/esm/TickSquare';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { PressableScale } from '../../components/PressableScale';
@@ -12,20 +12,22 @@ import { useTheme } from '../../theme/ThemeProvider';
 interface CheckboxProps {
   label: string;
   isChecked: boolean;
+  /** The width that it needs at the normal text size. It grows to fill its wrapping row. */
+  minWidth: number;
   onPress: () => void;
 }
 
-/** In a wrapping row, two share a line unless their labels need more width. */
-export function Checkbox({ label, isChecked, onPress }: CheckboxProps): ReactElement {
+export function Checkbox({ label, isChecked, minWidth, onPress }: CheckboxProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   return (
     <PressableScale
       label={label}
       role="checkbox"
       aria-checked={isChecked}
       onPress={onPress}
-      style={[styles.checkbox, isChecked && styles.checked]}
+      style={[styles.checkbox, isChecked && styles.checked, { width: minWidth * fontScale }]}
     >
       {isChecked ? (
         <TickSquare size={22} variant="Bold" color={colors.tones.accent.text} />
@@ -46,7 +48,6 @@ const useStyles = createStyleHook((colors) =>
       flexGrow: 1,
       alignItems: 'center',
       gap: SPACING.smallGap,
-      minWidth: '48%',
       maxWidth: '100%',
       minHeight: SIZE.touchTarget,
       paddingHorizontal: 10,

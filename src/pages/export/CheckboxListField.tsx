@@ -12,6 +12,7 @@ interface CheckboxListFieldProps {
   title: string;
   detail?: string;
   options: readonly { value: string; label: string }[];
+  minOptionWidth: number;
   /** Whether the form value lists the options that are checked, or those that are not. */
   listedState: 'checked' | 'unchecked';
 }
@@ -22,6 +23,7 @@ export function CheckboxListField({
   title,
   detail,
   options,
+  minOptionWidth,
   listedState,
 }: CheckboxListFieldProps): ReactElement {
   const [{ value: listedValues }, , { setValue, setTouched }] = useField<string[]>(name);
@@ -45,6 +47,7 @@ export function CheckboxListField({
                 key={value}
 
                 label={label}
+                minWidth={minOptionWidth}
                 isChecked={listedValues.includes(value) === (listedState === 'checked')}
                 onPress={() => toggleOption(value)}
               />

@@ -26,13 +26,11 @@ export function FormatSection(): ReactElement {
             label: t(`exportRecords.formats.${format}`),
           }))}
         />
-        {values.types.includes('work_report') && (
-          <ToggleField
-            name="omitsMoney"
-            label={t('exportRecords.omitMoney')}
-            description={t('exportRecords.omitMoneyHint')}
-          />
-        )}
+        <ToggleField
+          name="omitsMoney"
+          label={t('exportRecords.omitMoney')}
+          description={t('exportRecords.omitMoneyHint')}
+        />
       </Card>
     </Section>
   );

@@ -16,6 +16,7 @@ export function RecordTypesSection({ recordCount }: { recordCount: number }): Re
         value: type,
         label: t(`common.recordTypes.${type}`),
       }))}
+      minOptionWidth={130}
       listedState="checked"
     />
   );

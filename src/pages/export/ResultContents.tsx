@@ -25,7 +25,7 @@ export function ResultContents({ result, actions }: ResultProps): ReactElement {
               key={type}
               icon={RECORD_ICONS[type]}
               title={name}
-              value={formatRecordCount(t, content.records[type].length)}
+              subtitle={formatRecordCount(t, content.records[type].length)}
               accessory={
                 file && (
                   <IconButton

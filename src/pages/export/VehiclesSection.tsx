@@ -19,6 +19,7 @@ export function VehiclesSection({
       name="excludedVehicleIds"
       title={t('exportRecords.sections.vehicles')}
       options={options}
+      minOptionWidth={240}
       listedState="unchecked"
     />
   );

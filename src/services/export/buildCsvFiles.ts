@@ -11,7 +11,7 @@ import {
 import type { ExportLocale } from './ExportLocale';
 import { getFileName } from './getFileName';
 
-export interface CsvFile {
+interface CsvFile {
   type: DatedRecordType;
   name: string;
   bytes: Uint8Array;

@@ -1,5 +1,5 @@
 /** A class of the style sheet. A cell without one is centred. */
-export type CellStyle =
+type CellStyle =
   | 'left'
   | 'right'
   /** The name of a row or a column. */

@@ -8,7 +8,7 @@ export type RecordOrigin = Pick<Accident, 'vehicleId' | 'plate' | 'driverName'>;
 const LABEL_WIDTH = 72;
 const VALUE_WIDTH = PAGE_WIDTH / 2 - LABEL_WIDTH;
 
-export function buildLabelledCells(label: string, value: string): Row {
+function buildLabelledCells(label: string, value: string): Row {
   return [
     { text: label, style: 'label' },
     { text: value, style: 'left' },
