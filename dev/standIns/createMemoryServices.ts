@@ -49,6 +49,7 @@ export function createMemorySystemSettings(languageCode: string | null): MemoryS
     languageCode,
     openCount: 0,
     getLanguageCode: () => systemSettings.languageCode,
+    isScreenReaderEnabled: async () => false,
     async openAppSettings() {
       systemSettings.openCount += 1;
     },

@@ -15,11 +15,13 @@ import { Overlay } from './Overlay';
 interface BottomSheetProps {
   title: string;
   onClose: () => void;
+  /** Fixed below the scrolling content, so that it stays above the keyboard. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
 /** Open while it is mounted. It covers toasts, so its content shows errors inline. */
-export function BottomSheet({ title, onClose, children }: BottomSheetProps): ReactElement {
+export function BottomSheet({ title, onClose, footer, children }: BottomSheetProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
@@ -42,13 +44,13 @@ export function BottomSheet({ title, onClose, children }: BottomSheetProps): Rea
           <ScrollView
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
-            contentContainerStyle={[
-              styles.content,
-              { paddingBottom: insets.bottom + SPACING.screen },
-            ]}
+            contentContainerStyle={styles.content}
           >
             {children}
           </ScrollView>
+          <View style={[styles.footer, { paddingBottom: insets.bottom + SPACING.gap }]}>
+            {footer}
+          </View>
         </FadeIn>
       </ConfirmProvider>
     </Overlay>
@@ -72,5 +74,6 @@ const useStyles = createStyleHook((colors) =>
     },
     title: { flex: 1, color: colors.textHeading },
     content: { gap: SPACING.gap, paddingHorizontal: SPACING.screen },
+    footer: { gap: SPACING.smallGap, paddingHorizontal: SPACING.screen, paddingTop: SPACING.gap },
   }),
 );

@@ -13,6 +13,8 @@ import { ConfirmDialog, type ConfirmOptions } from './ConfirmDialog';
 type Confirm = (options: ConfirmOptions) => Promise<boolean>;
 
 interface ConfirmRequest {
+  /** Gives each question its own modal: iOS never retries a presentation that it refused. */
+  id: number;
   options: ConfirmOptions;
   resolve: (isConfirmed: boolean) => void;
 }
@@ -28,7 +30,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
     return new Promise((resolve) =>
       setRequest((replacedRequest) => {
         replacedRequest?.resolve(false);
-        return { options, resolve };
+        return { id: (replacedRequest?.id ?? 0) + 1, options, resolve };
       }),
     );
   }, []);
@@ -38,6 +40,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
       {children}
       {request && (
         <ConfirmDialog
+          key={request.id}
           {...request.options}
           onAnswer={(isConfirmed) => {
             request.resolve(isConfirmed);

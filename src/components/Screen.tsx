@@ -25,7 +25,11 @@ export function Screen({
   return (
     <ScreenFrame>
       <ScreenHeader {...headerProps} />
-      <ScrollView contentContainerStyle={[styles.content, padding]} refreshControl={refreshControl}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, padding]}
+        refreshControl={refreshControl}
+      >
         {children}
       </ScrollView>
       {footer ? <FormFooter>{footer}</FormFooter> : null}

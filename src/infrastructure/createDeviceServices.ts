@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { openSettings } from 'expo-linking';
 import { getLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
-import { Platform } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import { openWebSocket } from '../services/device/openWebSocket';
 import type { Services } from '../services/Services';
@@ -41,6 +41,7 @@ export function createDeviceServices(): Services {
     haptics,
     systemSettings: {
       getLanguageCode: () => getLocales()[0].languageCode,
+      isScreenReaderEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
       openAppSettings: openSettings,
     },
     DatePicker: Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker,

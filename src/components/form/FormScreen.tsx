@@ -4,13 +4,14 @@ import type { Icon } from 'iconsax-react-nativejs';
 import TickCircle from 'iconsax-react-nativejs/dist/esm/TickCircle';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView, useKeyboardState } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { SPACING } from '../../theme/metrics';
 import { Banner, type BannerProps } from '../Banner';
 import { Button } from '../Button';
 import { ScreenFrame } from '../ScreenFrame';
 import { ScreenHeader, type ScreenHeaderProps } from '../ScreenHeader';
+import { FooterBanner } from './FooterBanner';
 import { FormFooter } from './FormFooter';
 import { InvalidFieldsContext } from './InvalidFieldsContext';
 import { useDiscardConfirmation } from './useDiscardConfirmation';
@@ -45,7 +46,6 @@ export function FormScreen<Values>({
 }: FormScreenProps<Values>): ReactElement {
   const navigation = useNavigation();
   const confirmDiscard = useDiscardConfirmation();
-  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const [footerHeight, setFooterHeight] = useState(0);
   const { scrollRef, contentRef, invalidFields } = useScrollToFirstError(form.blockedSubmitCount);
 
@@ -77,7 +77,7 @@ export function FormScreen<Values>({
         </KeyboardAwareScrollView>
         <FormFooter onHeightChange={setFooterHeight}>
           {form.submitError && <Banner tone="danger" title={form.submitError} />}
-          {!form.submitError && footerBanner && !isKeyboardVisible && <Banner {...footerBanner} />}
+          {!form.submitError && footerBanner && <FooterBanner {...footerBanner} />}
           <Button
             label={submitLabel}
             icon={submitIcon}

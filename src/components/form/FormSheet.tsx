@@ -21,7 +21,7 @@ interface FormSheetProps<Values> {
   title: string;
   form: Form<Values>;
   onClose: () => void;
-  /** Shown below the save button. */
+  /** Shown after the fields. */
   secondaryAction?: ReactNode;
   children: ReactNode;
 }
@@ -42,15 +42,22 @@ export function FormSheet<Values>({
   }
 
   return (
-    <BottomSheet title={title} onClose={() => void confirmAndClose()}>
+    <BottomSheet
+      title={title}
+      onClose={() => void confirmAndClose()}
+      footer={
+        <>
+          {form.submitError && <Banner tone="danger" title={form.submitError} />}
+          <Button
+            label={t('common.save')}
+            isLoading={form.formik.isSubmitting}
+            onPress={() => void form.submit()}
+          />
+        </>
+      }
+    >
       <DiscardConfirmation ref={confirmDiscardRef} />
       <FormikProvider value={form.formik}>{children}</FormikProvider>
-      {form.submitError && <Banner tone="danger" title={form.submitError} />}
-      <Button
-        label={t('common.save')}
-        isLoading={form.formik.isSubmitting}
-        onPress={() => void form.submit()}
-      />
       {secondaryAction}
     </BottomSheet>
   );

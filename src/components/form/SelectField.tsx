@@ -1,15 +1,18 @@
 import { useField } from 'formik';
 import ArrowDown2 from 'iconsax-react-nativejs/dist/esm/ArrowDown2';
 import TickCircle from 'iconsax-react-nativejs/dist/esm/TickCircle';
-import { useRef, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 
+import { useServices } from '../../hooks/useServices';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { RADIUS, SIZE, SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
 import { AppText } from '../AppText';
+import { BottomSheet } from '../BottomSheet';
+import { OptionList } from '../OptionList';
 import { PressableScale } from '../PressableScale';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 import { useFieldError } from './useFieldError';
@@ -38,18 +41,28 @@ export function SelectField<Value extends string>({
   const [{ value }, , { setValue }] = useField<Value | null>(fieldProps.name);
   const error = useFieldError(fieldProps.name);
   const dropdownRef = useRef<IDropdownRef>({ open: () => {}, close: () => {} });
+  const { systemSettings } = useServices();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const selectedLabel = options.find((option) => option.value === value)?.label;
   const text = selectedLabel ?? t('common.select');
 
-  async function selectOption(option: SelectOption<Value>): Promise<void> {
-    await setValue(option.value);
-    onChange?.(option.value);
+  async function openOptions(): Promise<void> {
+    Keyboard.dismiss();
+    // VoiceOver reads the dropdown's list as one element, so it could not choose an option there.
+    if (await systemSettings.isScreenReaderEnabled()) setIsSheetOpen(true);
+    else dropdownRef.current.open();
+  }
+
+  async function selectValue(selected: Value): Promise<void> {
+    setIsSheetOpen(false);
+    await setValue(selected);
+    onChange?.(selected);
   }
 
   return (
     <FieldFrame {...fieldProps}>
       <View>
-        {/* The library's own trigger has no role, so it only anchors the list behind our button. */}
+        {/* The library's own trigger has no role, so it stays hidden behind our button. */}
         <View aria-hidden style={[StyleSheet.absoluteFill, styles.anchor]}>
           <Dropdown
             ref={dropdownRef}
@@ -57,11 +70,14 @@ export function SelectField<Value extends string>({
             value={value}
             labelField="label"
             valueField="value"
+            // The default mode misplaces the list under Android's edge-to-edge layout.
+            mode="modal"
+            backgroundColor={colors.backdrop}
             autoScroll={false}
             style={styles.dropdown}
             containerStyle={styles.list}
             activeColor={colors.tones.accent.background}
-            onChange={(option: SelectOption<Value>) => void selectOption(option)}
+            onChange={(option: SelectOption<Value>) => void selectValue(option.value)}
             renderItem={(option: SelectOption<Value>, isSelected) => (
               <View
                 accessible
@@ -80,10 +96,7 @@ export function SelectField<Value extends string>({
         </View>
         <PressableScale
           label={`${fieldProps.label}, ${text}`}
-          onPress={() => {
-            Keyboard.dismiss();
-            dropdownRef.current.open();
-          }}
+          onPress={() => void openOptions()}
           style={[inputStyles.box, inputStyles.row, error !== undefined && inputStyles.invalid]}
         >
           <AppText
@@ -95,6 +108,16 @@ export function SelectField<Value extends string>({
           <ArrowDown2 size={16} color={colors.textSecondary} />
         </PressableScale>
       </View>
+      {isSheetOpen && (
+        <BottomSheet title={fieldProps.label} onClose={() => setIsSheetOpen(false)}>
+          <OptionList
+            label={fieldProps.label}
+            options={options}
+            value={value}
+            onChange={(selected) => void selectValue(selected)}
+          />
+        </BottomSheet>
+      )}
     </FieldFrame>
   );
 }
@@ -104,7 +127,6 @@ const useStyles = createStyleHook((colors) =>
     anchor: { opacity: 0 },
     dropdown: { height: SIZE.input },
     list: {
-      marginTop: 4,
       overflow: 'hidden',
       borderRadius: RADIUS.control,
       borderWidth: 1,

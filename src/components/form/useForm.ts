@@ -2,6 +2,7 @@ import { setIn, useFormik, type FormikErrors, type FormikProps, type FormikValue
 import type { ParseKeys, TFunction } from 'i18next';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import { ValidationError, type Schema } from 'yup';
 
 import { formatInteger } from '../../domain/numberInput';
@@ -64,6 +65,11 @@ export function useForm<Values extends FormikValues, Output>({
   // Formik's `dirty` compares with these, so they must not follow later changes of the record.
   const [firstValues] = useState(initialValues);
 
+  function reportFailure(message: string): void {
+    haptics.playResult('error');
+    AccessibilityInfo.announceForAccessibility(message);
+  }
+
   const formik = useFormik<Values>({
     initialValues: firstValues,
     validate: (values) => collectErrors(t, schema, values),
@@ -74,8 +80,9 @@ export function useForm<Values extends FormikValues, Output>({
         isExitAllowedRef.current = result !== 'cancelled';
       } catch (error) {
         isExitAllowedRef.current = false;
-        haptics.playResult('error');
-        setSubmitError(translateError(t, error));
+        const message = translateError(t, error);
+        reportFailure(message);
+        setSubmitError(message);
       }
     },
   });
@@ -87,7 +94,7 @@ export function useForm<Values extends FormikValues, Output>({
     await formik.submitForm();
     isSubmittingRef.current = false;
     if (!schema.isValidSync(formik.values)) {
-      haptics.playResult('error');
+      reportFailure(t('common.checkFields'));
       setBlockedSubmitCount((count) => count + 1);
     }
   }

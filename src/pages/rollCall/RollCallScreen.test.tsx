@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import {
   buildInspection,
@@ -134,4 +135,26 @@ describe('after midnight on a night shift', () => {
 
     expect(getButton(/^Inspection, Not recorded/)).toBeOnTheScreen();
   });
+});
+
+it('offers the methods as separate options to a screen reader', async () => {
+  const { user, services } = await openPreRollCall();
+  services.systemSettings.isScreenReaderEnabled = async () => true;
+  await user.press(getButton('Method, Self'));
+
+  await user.press(screen.getByRole('radio', { name: 'Phone' }));
+
+  expect(getButton('Method, Phone')).toBeOnTheScreen();
+});
+
+it('keeps the alcohol warning visible above the keypad', async () => {
+  const keyboardState = jest.mocked(useKeyboardState);
+  const { user } = await openPreRollCall();
+
+  await keyboardState.withImplementation(
+    (select) => select({ isVisible: true }),
+    () => user.paste(screen.getByLabelText('Detector reading'), '0.15'),
+  );
+
+  expect(screen.getByText('Alcohol detected')).toBeOnTheScreen();
 });

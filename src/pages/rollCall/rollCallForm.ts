@@ -1,10 +1,11 @@
 import type { Schema } from 'yup';
 
-import { countDaysBetween, getInstantDate, type Instant, type IsoDate } from '../../domain/dates';
+import type { Instant, IsoDate } from '../../domain/dates';
 import { formatDecimal } from '../../domain/numberInput';
 import type { RollCall } from '../../domain/records/recordTypes';
 import { rollCallSchema } from '../../domain/records/schemas/rollCallSchema';
 import { pastInstant } from '../../domain/validation/pastInstant';
+import { isWithinWorkDate } from '../../domain/workReport/workDate';
 import type { Clock } from '../../services/device/core';
 
 export interface RollCallFormValues {
@@ -47,11 +48,6 @@ export function toFormValues(rollCall: RollCallTarget & Partial<RollCall>): Roll
   };
 }
 
-function isOnWorkDate(at: Instant, date: IsoDate): boolean {
-  const dayOffset = countDaysBetween(date, getInstantDate(at));
-  return dayOffset === 0 || dayOffset === 1;
-}
-
 /** The record's rules, plus the checks of `at` that need a clock and so cannot run on the server. */
 export function createRollCallFormSchema(clock: Clock): Schema<RollCall> {
   return rollCallSchema.shape({
@@ -60,7 +56,7 @@ export function createRollCallFormSchema(clock: Clock): Schema<RollCall> {
       .test(
         'onWorkDate',
         'rollCall.atOutOfRange',
-        (at, { parent }) => !at || isOnWorkDate(at, parent.date),
+        (at, { parent }) => !at || isWithinWorkDate(at, parent.date),
       ),
   });
 }

@@ -35,6 +35,7 @@ export interface Haptics {
 export interface SystemSettings {
   /** The phone's preferred language, as an ISO 639 code. */
   getLanguageCode: () => string | null;
+  isScreenReaderEnabled: () => Promise<boolean>;
   openAppSettings: () => Promise<void>;
 }
 
