@@ -117,7 +117,7 @@ test('a drive survives the app being killed until 12:05', async ({ startApp }) =
   );
 });
 
-test('an ordinary day takes at most 16 taps', async ({ startApp }) => {
+test('an ordinary day takes 16 taps', async ({ startApp }) => {
   const template = buildRouteTemplate();
   const yesterday = buildWorkReport({
     date: YESTERDAY,
@@ -142,7 +142,7 @@ test('an ordinary day takes at most 16 taps', async ({ startApp }) => {
   ]) {
     await getButton(page, name).click();
   }
-  await expect(page.getByText('Start the timer as you set off')).toBeVisible();
+  await expect(page.getByText('Ready to set off')).toBeVisible();
   await getButton(page, 'Start driving').click();
   await page.getByRole('progressbar').waitFor();
   await advanceTime(3 * HOUR_MS);

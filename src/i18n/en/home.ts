@@ -33,7 +33,7 @@ export const home = {
   },
   repair: { prompt: 'Repair the vehicle before you drive', action: 'Review inspection' },
   alcohol: { prompt: 'Do not drive: alcohol was detected', action: 'Review roll call' },
-  drivePrompt: 'Start the timer as you set off',
+  drivePrompt: 'Ready to set off',
   activities: { drive: 'Driving', rest: 'Resting' },
   openRunningReport: 'Open report: {{report}}',
   fromMeter: 'From {{meter}}',

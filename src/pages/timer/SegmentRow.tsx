@@ -38,8 +38,11 @@ export function SegmentRow({
         start: formatBoundary(start),
         end: end ? formatBoundary(end) : '',
       }).trim()}
-      subtitle={joinParts(t(`timer.kinds.${kind}`), location)}
-      value={end ? formatDuration(getSegmentDuration(segment)) : undefined}
+      subtitle={joinParts(
+        t(`timer.kinds.${kind}`),
+        end && formatDuration(getSegmentDuration(segment)),
+        location,
+      )}
       badges={[end ? undefined : openBadge]}
       onPress={onPress}
     />

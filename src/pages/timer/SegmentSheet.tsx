@@ -100,6 +100,8 @@ export function SegmentSheet({
         isLabelHidden
         options={SEGMENT_KINDS.map((value) => ({ value, label: t(`timer.kinds.${value}`) }))}
       />
+      {/* Above the times, where the keyboard cannot cover it on a small phone. */}
+      {kind === 'rest' && <TextField name="location" label={t('timer.sheet.location')} />}
       <DateTimeField name="start" label={t('timer.sheet.start')} defaultDate={locator.date} />
       <DateTimeField
         name="end"
@@ -107,7 +109,6 @@ export function SegmentSheet({
         defaultDate={start ? getInstantDate(start) : locator.date}
         hint={isRunning ? t('timer.sheet.runningHint') : undefined}
       />
-      {kind === 'rest' && <TextField name="location" label={t('timer.sheet.location')} />}
     </FormSheet>
   );
 }

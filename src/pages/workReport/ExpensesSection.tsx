@@ -85,6 +85,5 @@ export function ExpensesSection(): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 4, marginRight: -SPACING.smallGap },
   amount: { flex: 1 },
-  // Level with the input below the label, also while an error extends the field.
-  remove: { paddingTop: 28 },
+  remove: { alignSelf: 'flex-end', paddingBottom: 4 },
 });
