@@ -45,6 +45,7 @@ export function useSaveReport(
       }),
       confirmLabel: t('workReport.longDistance.confirm'),
       cancelLabel: t('workReport.longDistance.cancel'),
+      tone: 'danger',
     });
   }
 
