@@ -8,6 +8,7 @@ export const rollCall = {
   },
   at: 'Conducted at',
   atOutOfRange: 'Use a time on the work date or the day after',
+  beforePreRollCall: 'This is before the pre roll call. After midnight, choose the next day.',
   method: 'Method',
   methods: { face_to_face: 'Face-to-face', phone: 'Phone', self: 'Self' },
   conductorName: 'Conducted by',

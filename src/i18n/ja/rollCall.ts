@@ -11,6 +11,7 @@ export const rollCall: Catalog<typeof english> = {
   },
   at: '実施日時',
   atOutOfRange: '業務日かその翌日の時刻にしてください',
+  beforePreRollCall: '業務前点呼より前の時刻です。日付をまたいだ場合は翌日を選んでください',
   method: '方法',
   methods: { face_to_face: '対面', phone: '電話', self: '自分で実施' },
   conductorName: '点呼執行者',

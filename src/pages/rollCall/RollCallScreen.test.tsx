@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import {
@@ -7,6 +7,7 @@ import {
   buildRollCall,
   buildVehicle,
   TEST_DATE,
+  TEST_NOW,
 } from '../../../dev/sampleData/recordBuilders';
 import { getButton } from '../../../dev/testing/getButton';
 import { renderApp } from '../../../dev/testing/renderApp';
@@ -126,6 +127,36 @@ describe('after midnight on a night shift', () => {
       date: TEST_DATE,
       at: expect.stringMatching(/^2027-03-16T05:00/),
     });
+  });
+
+  it('keeps the time of a post roll call that is moved back to the work date', async () => {
+    const { user, driver, services } = await renderApp(nightShift);
+    await user.press(getButton('Start today instead'));
+    await user.press(getButton(/^Post roll call,/));
+    await user.press(getButton('As usual'));
+    await user.press(getButton(/^Work date/));
+    await act(() => services.DatePicker.getOpenPicker().onConfirm(TEST_NOW));
+
+    await user.press(getButton('Save roll call'));
+
+    const saved = await driver.listRecords('roll_call');
+    expect(saved.at(-1).data).toMatchObject({
+      date: TEST_DATE,
+      at: expect.stringMatching(/^2027-03-16T05:00/),
+    });
+  });
+
+  it('rejects a post roll call that is dated before the pre roll call', async () => {
+    const { user, driver, services } = await renderApp(nightShift);
+    await user.press(getButton(/^Post roll call,/));
+    await user.press(getButton('As usual'));
+    await user.press(getButton(/^Conducted at: Date/));
+    await act(() => services.DatePicker.getOpenPicker().onConfirm(TEST_NOW));
+
+    await user.press(getButton('Save roll call'));
+
+    expect(screen.getByText(/This is before the pre roll call/)).toBeOnTheScreen();
+    expect(await driver.listRecords('roll_call')).toHaveLength(1);
   });
 
   it('shows an empty day after "Start today instead"', async () => {

@@ -12,6 +12,7 @@ import {
 } from '../../domain/dates';
 import { getRollCallId } from '../../domain/records/recordIds';
 import { useServices } from '../../hooks/useServices';
+import { useAppStore } from '../../redux/hooks';
 import type { ScreenProps } from '../../routes/RootStackParamList';
 import { RecordActions } from '../recordForm/RecordActions';
 import { RecordStatusBanner } from '../recordForm/RecordStatusBanner';
@@ -22,20 +23,21 @@ import { ConditionCard } from './ConditionCard';
 import { ConductSection } from './ConductSection';
 import { DetailsSection } from './DetailsSection';
 import { getWarningBanner } from './getWarningBanner';
-import { createRollCallFormSchema } from './rollCallForm';
+import { createRollCallFormSchema, isBeforePreRollCall } from './rollCallForm';
 import { useInitialValues } from './useInitialValues';
 import { UsualAnswersButton } from './UsualAnswersButton';
 
 export function RollCallScreen({ route: { params } }: ScreenProps<'RollCall'>): ReactElement {
   const { t } = useTranslation();
   const { clock } = useServices();
+  const store = useAppStore();
   const { record, remove, saveAndClose } = useDailyRecordEditor(
     'roll_call',
     getRollCallId(params.vehicleId, params.date, params.phase),
   );
   const form = useForm({
     initialValues: useInitialValues(params, record?.data),
-    schema: useMemo(() => createRollCallFormSchema(clock), [clock]),
+    schema: useMemo(() => createRollCallFormSchema(clock, store.getState), [clock, store]),
     onSubmit: (rollCall) =>
       saveAndClose(rollCall, getRollCallId(rollCall.vehicleId, rollCall.date, rollCall.phase)),
   });
@@ -43,12 +45,13 @@ export function RollCallScreen({ route: { params } }: ScreenProps<'RollCall'>): 
   const subtitle = useRecordSubtitle(values);
 
   function moveTimeToDate(date: IsoDate): void {
-    const shiftMs = countDaysBetween(values.date, date) * DAY_MS;
-    void setValues({
-      ...values,
-      date,
-      at: values.at && toInstant(parseInstant(values.at) + shiftMs),
-    });
+    if (!values.at) return;
+    const movedAt = toInstant(
+      parseInstant(values.at) + countDaysBetween(values.date, date) * DAY_MS,
+    );
+    // A post roll call after midnight keeps its time when it is moved to the shift's work date.
+    const keepsTime = isBeforePreRollCall(store.getState(), { ...values, date }, movedAt);
+    if (!keepsTime) void setValues({ ...values, date, at: movedAt });
   }
 
   return (

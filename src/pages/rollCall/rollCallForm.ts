@@ -1,11 +1,14 @@
 import type { Schema } from 'yup';
 
-import type { Instant, IsoDate } from '../../domain/dates';
+import { MINUTE_MS, parseInstant, type Instant, type IsoDate } from '../../domain/dates';
 import { formatDecimal } from '../../domain/numberInput';
+import { getRollCallId } from '../../domain/records/recordIds';
 import type { RollCall } from '../../domain/records/recordTypes';
 import { rollCallSchema } from '../../domain/records/schemas/rollCallSchema';
 import { pastInstant } from '../../domain/validation/pastInstant';
 import { isWithinWorkDate } from '../../domain/workReport/workDate';
+import { selectRecord } from '../../redux/selectors/records';
+import type { RootState } from '../../redux/store';
 import type { Clock } from '../../services/device/core';
 
 export interface RollCallFormValues {
@@ -48,8 +51,22 @@ export function toFormValues(rollCall: RollCallTarget & Partial<RollCall>): Roll
   };
 }
 
-/** The record's rules, plus the checks of `at` that need a clock and so cannot run on the server. */
-export function createRollCallFormSchema(clock: Clock): Schema<RollCall> {
+export function isBeforePreRollCall(
+  state: RootState,
+  { vehicleId, date, phase }: RollCallTarget,
+  at: Instant,
+): boolean {
+  const preRollCall = selectRecord(state, 'roll_call', getRollCallId(vehicleId, date, 'pre'));
+  if (phase === 'pre' || !preRollCall) return false;
+  // The picker has no seconds, so the same minute counts as not before.
+  return parseInstant(at) + MINUTE_MS <= parseInstant(preRollCall.data.at);
+}
+
+/** The record's rules, plus the checks of `at` that need the clock or another record. */
+export function createRollCallFormSchema(
+  clock: Clock,
+  getState: () => RootState,
+): Schema<RollCall> {
   return rollCallSchema.shape({
     at: pastInstant(clock.now)
       .required()
@@ -57,6 +74,11 @@ export function createRollCallFormSchema(clock: Clock): Schema<RollCall> {
         'onWorkDate',
         'rollCall.atOutOfRange',
         (at, { parent }) => !at || isWithinWorkDate(at, parent.date),
+      )
+      .test(
+        'afterPreRollCall',
+        'rollCall.beforePreRollCall',
+        (at, { parent }) => !at || !isBeforePreRollCall(getState(), parent, at),
       ),
   });
 }

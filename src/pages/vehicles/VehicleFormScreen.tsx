@@ -19,6 +19,7 @@ import { SELECTED_VEHICLE_KEY, selectDefaultVehicle } from '../../redux/selector
 import { assignDefaultVehicle } from '../../redux/thunks/vehicles';
 import type { ScreenProps } from '../../routes/RootStackParamList';
 import { DeleteButton } from '../recordForm/DeleteButton';
+import { HistoryRow } from '../recordForm/HistoryRow';
 import { RecordStatusBanner } from '../recordForm/RecordStatusBanner';
 import { VehicleFields } from './VehicleFields';
 
@@ -76,6 +77,7 @@ export function VehicleFormScreen({ navigation, route }: ScreenProps<'VehicleFor
           />
         </Card>
       )}
+      {record && <HistoryRow record={record} />}
       {record && (
         <DeleteButton
           label={t('vehicles.delete.action')}
