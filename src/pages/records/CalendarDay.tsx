@@ -59,7 +59,11 @@ export function CalendarDay({ date: dateData }: { date?: DateData }): ReactEleme
       onPress={() => calendar.onSelect(date)}
       style={[styles.day, isDisabled && styles.disabled]}
     >
-      <View style={[styles.circle, isToday && styles.today, isSelected && styles.selected]}>
+      {/* Flattened while it has no fill, the circle would come back as a square on Android. */}
+      <View
+        collapsable={false}
+        style={[styles.circle, isToday && styles.today, isSelected && styles.selected]}
+      >
         <AppText
           variant={isToday || isSelected ? 'bodyStrong' : 'body'}
           tone={isToday ? 'accent' : undefined}
