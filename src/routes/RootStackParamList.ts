@@ -29,7 +29,7 @@ export type RootStackParamList = {
   WorkReport: { reportId: string } | { vehicleId: string; date: IsoDate };
   RouteTemplates: undefined;
   RouteTemplateForm: { templateId?: string };
-  Accident: { accidentId?: string; date?: IsoDate };
+  Accident: { accidentId?: string; date?: IsoDate; vehicleId?: string };
   Expiries: undefined;
   ExpiryForm: { expiryId?: string; kind?: ExpiryItem['kind'] };
   Reminders: undefined;

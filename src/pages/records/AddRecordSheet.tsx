@@ -94,7 +94,7 @@ export function AddRecordSheet({ initialTarget, onClose }: AddRecordSheetProps):
             title={t('common.recordTypes.accident')}
             onPress={() => {
               onClose();
-              navigation.navigate('Accident', { date });
+              navigation.navigate('Accident', { date, vehicleId });
             }}
           />
         </ListGroup>
