@@ -1,6 +1,6 @@
 import { buildAccident, buildInstant, buildVehicle } from '../../dev/sampleData/recordBuilders';
 import { addPhotos } from '../support/photos';
-import { scene } from '../support/scene';
+import { expect, scene } from '../support/scene';
 
 scene('new accident', async ({ startApp, capture }) => {
   const phone = await startApp();
@@ -14,6 +14,9 @@ scene('new accident', async ({ startApp, capture }) => {
 
   await page.getByRole('radio', { name: t('accident.severities.serious') }).click();
   await page.getByRole('button', { name: t('accident.save') }).click();
+  await expect(page.getByRole('textbox', { name: t('accident.location') })).toBeInViewport({
+    ratio: 1,
+  });
   await capture('errors');
 });
 

@@ -8,7 +8,7 @@ scene('first reminder', async ({ startApp, capture }) => {
   await openSetting(phone, t('settings.reminders'));
   await capture('empty');
 
-  await page.getByRole('button', { name: t('reminders.add') }).click();
+  await page.getByRole('button', { name: t('reminders.addAction') }).click();
   await capture('form');
 
   await page.evaluate(() => (window.keirokuPreview.notifications.promptAnswer = 'denied'));

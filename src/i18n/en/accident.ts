@@ -8,14 +8,14 @@ export const accident = {
   },
   sections: {
     harm: 'Injuries and damage',
-    report: 'Report to the authority',
+    report: 'Official report',
     followUp: 'Can be completed later',
   },
   occurredAt: 'Date and time',
   location: 'Location',
   locationPlaceholder: 'Address or landmark',
   description: 'What happened',
-  descriptionPlaceholder: 'Choose below, or type a few words',
+  descriptionPlaceholder: 'A few words are enough',
   severity: 'Severity',
   severities: { minor: 'Minor', serious: 'Serious' },
   severityHint:
@@ -40,9 +40,9 @@ export const accident = {
     },
     description: {
       rearEnded: 'Hit from behind',
-      hitAhead: 'Hit the vehicle ahead',
-      vehicle: 'Contact with a vehicle',
-      person: 'Pedestrian or bicycle',
+      hitAhead: 'Hit a car ahead',
+      vehicle: 'Hit another vehicle',
+      person: 'Hit a pedestrian or cyclist',
       object: 'Hit an object',
     },
     damage: {

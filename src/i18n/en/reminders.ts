@@ -1,6 +1,7 @@
 export const reminders = {
   title: 'Reminders',
-  add: 'Add a reminder',
+  add: 'New reminder',
+  addAction: 'Add a reminder',
   edit: 'Edit reminder',
   save: 'Save reminder',
   recordType: 'Record to remind you of',

@@ -17,7 +17,7 @@ export const accident: Catalog<typeof english> = {
   location: '場所',
   locationPlaceholder: '住所や目印',
   description: '事故の概要',
-  descriptionPlaceholder: '下から選ぶか、ひとことで入力',
+  descriptionPlaceholder: 'ひとことで十分です',
   severity: '事故の程度',
   severities: { minor: '軽微', serious: '重大' },
   severityHint:

@@ -4,8 +4,9 @@ import type { reminders as english } from '../en/reminders';
 export const reminders: Catalog<typeof english> = {
   title: 'リマインダー',
   add: 'リマインダーを追加',
+  addAction: '追加する',
   edit: 'リマインダーを編集',
-  save: 'リマインダーを保存',
+  save: '保存する',
   recordType: 'お知らせする記録',
   recordTypes: {
     inspection: '日常点検',

@@ -17,7 +17,7 @@ export function RemindersScreen({ navigation }: ScreenProps<'Reminders'>): React
   const { t } = useTranslation();
   const rules = useAppSelector(selectReminderRules);
   const addAction = {
-    label: t('reminders.add'),
+    label: t('reminders.addAction'),
     onPress: () => navigation.navigate('ReminderForm', {}),
   };
 
