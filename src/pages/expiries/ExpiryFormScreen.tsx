@@ -26,6 +26,7 @@ import { useAppSelector } from '../../redux/hooks';
 import { selectCurrentVehicle } from '../../redux/selectors/vehicles';
 import type { ScreenProps } from '../../routes/RootStackParamList';
 import { DeleteButton } from '../recordForm/DeleteButton';
+import { HistoryRow } from '../recordForm/HistoryRow';
 import { RecordStatusBanner } from '../recordForm/RecordStatusBanner';
 import { VehicleSelectField } from '../recordForm/VehicleSelectField';
 import { formatDaysLeft } from './expiryAppearance';
@@ -111,6 +112,7 @@ export function ExpiryFormScreen({
         />
         <TextField name="note" label={t('common.note')} isOptional multiline />
       </Card>
+      {record && <HistoryRow record={record} />}
       {record && (
         <DeleteButton
           label={t('expiries.delete.action')}

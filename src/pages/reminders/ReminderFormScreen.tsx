@@ -18,6 +18,7 @@ import { useRecordId } from '../../hooks/useRecordId';
 import { useToast } from '../../hooks/useToast';
 import type { ScreenProps } from '../../routes/RootStackParamList';
 import { DeleteButton } from '../recordForm/DeleteButton';
+import { HistoryRow } from '../recordForm/HistoryRow';
 import { RecordStatusBanner } from '../recordForm/RecordStatusBanner';
 import { TimeOfDayField } from './TimeOfDayField';
 import { WeekdaysField } from './WeekdaysField';
@@ -97,6 +98,7 @@ export function ReminderFormScreen({
           <Card>
             <ToggleField name="enabled" label={t('reminders.enabled')} />
           </Card>
+          {record && <HistoryRow record={record} />}
           <DeleteButton
             label={t('reminders.delete.action')}
             title={t('reminders.delete.title')}
