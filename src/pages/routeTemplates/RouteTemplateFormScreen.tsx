@@ -9,6 +9,7 @@ import { useRecordId } from '../../hooks/useRecordId';
 import { useToast } from '../../hooks/useToast';
 import type { ScreenProps } from '../../routes/RootStackParamList';
 import { DeleteButton } from '../recordForm/DeleteButton';
+import { HistoryRow } from '../recordForm/HistoryRow';
 import { RecordStatusBanner } from '../recordForm/RecordStatusBanner';
 import { TemplateFields, templateFormSchema } from './TemplateFields';
 
@@ -43,6 +44,7 @@ export function RouteTemplateFormScreen({
       <Card>
         <TemplateFields autoFocus={isNew} />
       </Card>
+      {record && <HistoryRow record={record} />}
       {record && (
         <DeleteButton
           label={t('routeTemplates.delete.action')}
