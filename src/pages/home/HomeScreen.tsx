@@ -6,6 +6,8 @@ import { Screen } from '../../components/Screen';
 import { getJapanDate, getJapanTime, type TimeOfDay } from '../../domain/dates';
 import { useNow } from '../../hooks/useNow';
 import { useFormatter } from '../../i18n/useFormatter';
+import { useAppSelector } from '../../redux/hooks';
+import { selectSyncStatus } from '../../redux/selectors/sync';
 import { AccidentDeadlines } from '../accident/AccidentDeadlines';
 import { ExpiryWarnings } from '../expiries/ExpiryWarnings';
 import { ConflictList } from '../history/ConflictList';
@@ -31,6 +33,9 @@ export function HomeScreen(): ReactElement {
   const today = getJapanDate(now);
   const day = useCurrentWorkDay(now);
   const timer = useTimerState(now);
+  const hasCompletedFirstPull = useAppSelector(
+    (state) => selectSyncStatus(state).hasCompletedFirstPull,
+  );
   const runningKind = timer.running?.segment.kind;
   const greeting = t(`home.greetings.${getPartOfDay(getJapanTime(now))}`);
 
@@ -43,19 +48,17 @@ export function HomeScreen(): ReactElement {
     >
       <ClockBanner />
       <ConflictList />
-      {day ? (
+      {day && day.date !== today && <NightShiftBanner workDate={day.date} />}
+      {day ? <DayContent day={day} timer={timer} /> : <NoVehicleContent />}
+      {(day || hasCompletedFirstPull) && (
         <>
-          {day.date !== today && <NightShiftBanner workDate={day.date} />}
-          <DayContent day={day} timer={timer} />
           <AccidentDeadlines />
           <ExpiryWarnings />
           <SyncStatusRow isHiddenWhenSynced />
           <FadeIn index={4}>
-            <Shortcuts />
+            <Shortcuts hasVehicle={day !== undefined} />
           </FadeIn>
         </>
-      ) : (
-        <NoVehicleContent />
       )}
     </Screen>
   );

@@ -32,7 +32,7 @@ function Shortcut({ label, icon, onPress }: ShortcutProps): ReactElement {
   );
 }
 
-export function Shortcuts(): ReactElement {
+export function Shortcuts({ hasVehicle }: { hasVehicle: boolean }): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useRootNavigation();
   return (
@@ -40,7 +40,7 @@ export function Shortcuts(): ReactElement {
       <Shortcut
         label={t('home.shortcuts.accident')}
         icon={RECORD_ICONS.accident}
-        onPress={() => navigate('Accident', {})}
+        onPress={() => (hasVehicle ? navigate('Accident', {}) : navigate('VehicleSetup'))}
       />
       <Shortcut
         label={t('home.shortcuts.export')}
