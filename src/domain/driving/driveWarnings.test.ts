@@ -3,7 +3,7 @@ import { listDriveWarnings } from './driveWarnings';
 
 const inspection = buildInspection({ verdict: 'permitted' }).data;
 const preRollCall = buildRollCall().data;
-const READY = { inspection, preRollCall, postRollCall: undefined };
+const READY = { inspection, preRollCall, driverRollCalls: [preRollCall] };
 
 describe('listDriveWarnings', () => {
   it.each([
@@ -15,13 +15,8 @@ describe('listDriveWarnings', () => {
       ['not_permitted'],
     ],
     [
-      'alcohol at the pre roll call',
-      { preRollCall: { ...preRollCall, alcoholMgL: 0.01 } },
-      ['alcohol'],
-    ],
-    [
-      'alcohol at the post roll call',
-      { postRollCall: { ...preRollCall, alcoholMgL: 0.01 } },
+      'an alcohol reading above 0',
+      { driverRollCalls: [preRollCall, { ...preRollCall, alcoholMgL: 0.01 }] },
       ['alcohol'],
     ],
     [

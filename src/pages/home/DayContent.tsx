@@ -6,6 +6,8 @@ import { FadeIn } from '../../components/FadeIn';
 import type { TimerState } from '../../domain/driving/timerState';
 import type { StoredRecord } from '../../domain/records/recordTypes';
 import { isReportFinished, type WorkDay } from '../../domain/workDay/workDay';
+import { useAppSelector } from '../../redux/hooks';
+import { selectDriveWarnings } from '../../redux/selectors/driving';
 import { openRecord } from '../../routes/openRecord';
 import { useRootNavigation } from '../../routes/useRootNavigation';
 import { useRecordSubtitle } from '../recordForm/useRecordSubtitle';
@@ -40,7 +42,8 @@ interface DayContentProps {
 /** The day's next action or the running timer, followed by the day's four records. */
 export function DayContent({ day, timer: { running, abandoned } }: DayContentProps): ReactElement {
   const canStartTimer = !running && !abandoned;
-  const prompt = getHeroPrompt(day, canStartTimer);
+  const hasWarnings = useAppSelector((state) => selectDriveWarnings(state, day).length > 0);
+  const prompt = getHeroPrompt(day, canStartTimer && !hasWarnings);
   // Driving after the report is finished is a second run, with its own meter readings.
   const reportId = isReportFinished(day.report) ? undefined : day.report?.id;
   const timerTarget = { vehicleId: day.vehicleId, date: day.date, reportId };

@@ -9,6 +9,7 @@ import {
 } from '../../../dev/sampleData/recordBuilders';
 import { buildReportInProgress, buildSegment } from '../../../dev/sampleData/shiftBuilders';
 import { setUpPhone } from '../../../dev/testing/TestPhone';
+import { selectDriveWarnings } from '../../redux/selectors/driving';
 import { selectWorkDay } from '../../redux/selectors/workDay';
 import { getHeroPrompt } from './heroPrompt';
 
@@ -44,8 +45,9 @@ describe('getHeroPrompt', () => {
     ],
   ])('is %s %s', async (expected, _name, records) => {
     const { phone } = await setUpPhone({ records });
-    expect(getHeroPrompt(selectWorkDay(phone.state, TEST_VEHICLE_ID, TEST_DATE), true)).toBe(
-      expected,
-    );
+    const day = selectWorkDay(phone.state, TEST_VEHICLE_ID, TEST_DATE);
+    const isClearToDrive = selectDriveWarnings(phone.state, day).length === 0;
+
+    expect(getHeroPrompt(day, isClearToDrive)).toBe(expected);
   });
 });

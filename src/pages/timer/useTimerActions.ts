@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { useConfirm } from '../../components/ConfirmProvider';
 import { toInstant } from '../../domain/dates';
-import { listDriveWarnings, type DriveWarning } from '../../domain/driving/driveWarnings';
+import type { DriveWarning } from '../../domain/driving/driveWarnings';
 import { useNotificationPermissions } from '../../hooks/useNotificationPermissions';
 import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
 import { useFormatter } from '../../i18n/useFormatter';
 import { useAppStore } from '../../redux/hooks';
-import { selectWorkDay } from '../../redux/selectors/workDay';
+import { selectDriveWarnings } from '../../redux/selectors/driving';
 import { startSegment, stopSegment, type ReportLocator } from '../../redux/thunks/segments';
 
 /** Without `reportId`, starting a segment creates a report. */
@@ -27,15 +27,6 @@ export function useTimerActions(target: TimerTarget): (action: TimerAction) => v
   const toast = useToast();
   const store = useAppStore();
   const isBusyRef = useRef(false);
-
-  function listWarnings(): DriveWarning[] {
-    const day = selectWorkDay(store.getState(), target.vehicleId, target.date);
-    return listDriveWarnings({
-      inspection: day.inspection?.data,
-      preRollCall: day.preRollCall?.data,
-      postRollCall: day.postRollCall?.data,
-    });
-  }
 
   function confirmDismissal(gravest: DriveWarning, warnings: DriveWarning[]): Promise<boolean> {
     haptics.playResult('warning');
@@ -60,7 +51,7 @@ export function useTimerActions(target: TimerTarget): (action: TimerAction) => v
   }
 
   async function startDrive(locator: ReportLocator): Promise<void> {
-    const warnings = listWarnings();
+    const warnings = selectDriveWarnings(store.getState(), locator);
     const [gravest] = warnings;
     if (gravest && !(await confirmDismissal(gravest, warnings))) return;
     await store.dispatch(startSegment(locator, 'drive', gravest && describeDismissal(warnings)));

@@ -1,4 +1,5 @@
 import {
+  buildInspection,
   buildRollCall,
   buildWorkReport,
   SECOND_VEHICLE_ID,
@@ -11,7 +12,7 @@ import {
 } from '../../../dev/sampleData/shiftBuilders';
 import { setUpPhone } from '../../../dev/testing/TestPhone';
 import { combineDateAndTime } from '../../domain/dates';
-import { selectDrivingDeadlines, selectTimerState } from './driving';
+import { selectDriveWarnings, selectDrivingDeadlines, selectTimerState } from './driving';
 
 async function getState(...records: SampleRecord[]) {
   return (await setUpPhone({ records })).phone.state;
@@ -84,5 +85,18 @@ describe('selectTimerState', () => {
     expect(selectTimerState(await getState(report), getTestTime(time)).running?.report.id).toBe(
       report.id,
     );
+  });
+});
+
+describe('selectDriveWarnings', () => {
+  it('includes an alcohol reading from the roll call of another vehicle', async () => {
+    const inspection = buildInspection();
+    const state = await getState(
+      inspection,
+      buildRollCall(),
+      buildRollCall({ vehicleId: SECOND_VEHICLE_ID, alcoholMgL: 0.05 }),
+    );
+
+    expect(selectDriveWarnings(state, inspection.data)).toEqual(['alcohol']);
   });
 });

@@ -2,6 +2,7 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import { addDays, getJapanDate, parseInstant, type IsoDate } from '../../domain/dates';
 import { getDrivingDeadlines, type DrivingDeadlines } from '../../domain/driving/continuousDriving';
+import { listDriveWarnings, type DriveWarning } from '../../domain/driving/driveWarnings';
 import {
   collectDrivingActivity,
   getDrivingLog,
@@ -10,8 +11,10 @@ import {
   type TimerState,
 } from '../../domain/driving/timerState';
 import type { Segment } from '../../domain/records/recordTypes';
+import type { ReportTarget } from '../../domain/workReport/prefillReport';
 import type { RootState } from '../store';
 import { findLatestRecord, selectRecordsInRange } from './records';
+import { selectWorkDay } from './workDay';
 
 /** Long enough to find a timer that was forgotten before a holiday, and independent of the history's size. */
 const ACTIVITY_WINDOW_DAYS = 31;
@@ -54,4 +57,20 @@ export function selectNearbySegments(state: RootState, reportId: string, date: I
   )
     .filter(({ id }) => id !== reportId)
     .flatMap(({ data }) => data.segments);
+}
+
+/** The reasons not to drive the vehicle on the work date, gravest first. */
+export function selectDriveWarnings(
+  state: RootState,
+  { vehicleId, date }: ReportTarget,
+): DriveWarning[] {
+  const { inspection, preRollCall } = selectWorkDay(state, vehicleId, date);
+  const driverRollCalls = selectRecordsInRange(state, 'roll_call', date, date).map(
+    ({ data }) => data,
+  );
+  return listDriveWarnings({
+    inspection: inspection?.data,
+    preRollCall: preRollCall?.data,
+    driverRollCalls,
+  });
 }
