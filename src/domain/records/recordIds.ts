@@ -10,3 +10,8 @@ export function getInspectionId(vehicleId: string, date: IsoDate): string {
 export function getRollCallId(vehicleId: string, date: IsoDate, phase: RollCall['phase']): string {
   return `${vehicleId}_${date}_${phase}`;
 }
+
+/** The date in an inspection's or roll call's id. Undefined for the other ids, which are UUIDs. */
+export function getIdDate(id: string): IsoDate | undefined {
+  return id.split('_')[1];
+}

@@ -2,6 +2,7 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import { getMonth, parseInstant, type IsoDate, type IsoMonth } from '../../domain/dates';
 import { getRecordDate } from '../../domain/records/recordDate';
+import { getIdDate } from '../../domain/records/recordIds';
 import {
   isDatedRecordType,
   type DatedRecordType,
@@ -62,7 +63,10 @@ export function selectRecord<T extends RecordType>(
   id: string,
 ): StoredRecord<T> | undefined {
   const buckets = selectBuckets(state, type);
-  const bucketName = listBucketNames(buckets).findLast((name) => buckets[name]?.[id]);
+  const idDate = getIdDate(id);
+  const bucketName = idDate
+    ? getMonth(idDate)
+    : listBucketNames(buckets).findLast((name) => buckets[name]?.[id]);
   return bucketName === undefined ? undefined : buckets[bucketName]?.[id];
 }
 
