@@ -1,6 +1,6 @@
 import { addYears, type IsoDate } from './dates';
 
-export const RETENTION_YEARS = { roll_call: 1, work_report: 1, accident: 3 } as const;
+const RETENTION_YEARS = { roll_call: 1, work_report: 1, accident: 3 } as const;
 
 export type RetainedRecordType = keyof typeof RETENTION_YEARS;
 

@@ -1,6 +1,6 @@
 import type { RecordDataMap, RecordType } from '../../domain/records/recordTypes';
 import type { Session } from '../../services/session/SessionManager';
-import type { RecordEntry } from '../../services/storage/RecordEntry';
+import { getSyncedMutationId, type RecordEntry } from '../../services/storage/RecordEntry';
 import {
   createMutation,
   mergeRecordData,
@@ -66,5 +66,8 @@ export function resolveConflict<T extends RecordType>({
   data,
   ...target
 }: MutationTarget<T> & { data: RecordDataMap[T] | null }): AppThunk {
-  return writeEntry((session) => createMutation(session, target, data));
+  return writeEntry((session) => {
+    const { baseMutationId = getSyncedMutationId(session.storage.getRecord(target)) } = target;
+    return createMutation(session, { ...target, baseMutationId }, data);
+  });
 }

@@ -14,7 +14,7 @@ export interface MutationContext {
 export interface MutationTarget<T extends RecordType = RecordType> {
   type: T;
   id: string;
-  /** The record's `syncedMutationId` when its form opened. The default is the current one. */
+  /** The record's `syncedMutationId` when its form opened. Omit it if there is no form. */
   baseMutationId?: string | null;
 }
 
@@ -55,7 +55,10 @@ export function createMutation(
   data: object | null,
 ): RecordEntry {
   const stored = storage.getRecord({ type, id });
-  const base = baseMutationId === undefined ? getSyncedMutationId(stored) : baseMutationId;
+  // A write based on the current version clears a conflict. One with no form behind it, such as a
+  // timer tap, must not: the driver has not seen the other version.
+  const defaultBase = stored?.hasConflict ? null : getSyncedMutationId(stored);
+  const base = baseMutationId === undefined ? defaultBase : baseMutationId;
   return {
     type,
     id,
