@@ -4,6 +4,7 @@ use axum::Router;
 use axum::extract::{DefaultBodyLimit, MatchedPath, Request};
 use axum::middleware::{self, Next};
 use axum::response::Response;
+use tower_http::compression::predicate::{NotForContentType, Predicate, SizeAbove};
 use tower_http::compression::{CompressionLayer, CompressionLevel};
 use utoipa::{OpenApi, openapi};
 use utoipa_axum::router::OpenApiRouter;
@@ -14,6 +15,8 @@ use crate::state::SharedState;
 use crate::{account, auth, feedback, health, live, media, notices, records, sync};
 
 const MAX_JSON_BODY_BYTES: usize = 64 * 1024;
+/// A smaller body fits in one packet, so compressing it costs CPU time and saves nothing.
+const MIN_COMPRESSED_BODY_BYTES: u64 = 1024;
 
 fn build_routes() -> OpenApiRouter<SharedState> {
     OpenApiRouter::with_openapi(ApiDocument::openapi())
@@ -35,11 +38,14 @@ pub fn build_openapi() -> openapi::OpenApi {
 }
 
 pub(crate) fn build_router(state: SharedState) -> Router {
+    let compression = CompressionLayer::new()
+        .quality(CompressionLevel::Fastest)
+        .compress_when(SizeAbove::new(MIN_COMPRESSED_BODY_BYTES).and(NotForContentType::IMAGES));
     Router::from(build_routes())
         .fallback(async || ApiError::NotFound)
         .method_not_allowed_fallback(async || ApiError::MethodNotAllowed)
         .layer(DefaultBodyLimit::max(MAX_JSON_BODY_BYTES))
-        .layer(CompressionLayer::new().quality(CompressionLevel::Fastest))
+        .layer(compression)
         .layer(middleware::from_fn(log_request))
         .with_state(state)
 }

@@ -112,9 +112,12 @@ async fn missing_content_type_is_a_json_415(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn response_is_compressed_on_request(pool: PgPool) {
+async fn response_over_1_kib_is_compressed_on_request(pool: PgPool) {
     let app = TestApp::start(&pool).await;
-    let token = app.sign_up().await.token.unwrap();
+    let client = app.sign_up().await;
+    let mut write = VehicleWrite::new("Van", 1);
+    write.data["extra"] = "x".repeat(1024).into();
+    write.put(&client).await;
     let http = reqwest::Client::builder()
         .no_proxy()
         .no_gzip()
@@ -123,7 +126,7 @@ async fn response_is_compressed_on_request(pool: PgPool) {
 
     let request = http
         .get(format!("http://{}/sync", app.address))
-        .bearer_auth(token)
+        .bearer_auth(client.token.unwrap())
         .header("accept-encoding", "gzip");
 
     assert_eq!(
