@@ -127,6 +127,7 @@ const useStyles = createStyleHook((colors) =>
     anchor: { opacity: 0 },
     dropdown: { height: SIZE.input },
     list: {
+      minWidth: 260,
       overflow: 'hidden',
       borderRadius: RADIUS.control,
       borderWidth: 1,

@@ -25,7 +25,12 @@ export const workReport = {
   deliveries: 'Deliveries',
   sales: 'Sales',
   units: { deliveries: 'pcs', yen: 'yen' },
-  expenses: { total: 'Total {{amount}}', add: 'Add {{category}}', remove: 'Remove {{category}}' },
+  expenses: {
+    category: 'Category',
+    total: 'Total {{amount}}',
+    add: 'Add {{category}}',
+    remove: 'Remove {{category}}',
+  },
   route: { showMore: '{{hiddenCount}} more' },
   startedAt: 'Work started',
   endedAt: 'Work ended',

@@ -28,7 +28,12 @@ export const workReport: Catalog<typeof english> = {
   deliveries: '配達件数',
   sales: '売上',
   units: { deliveries: '件', yen: '円' },
-  expenses: { total: '合計 {{amount}}', add: '{{category}}を追加', remove: '{{category}}を削除' },
+  expenses: {
+    category: '経費の種類',
+    total: '合計 {{amount}}',
+    add: '{{category}}を追加',
+    remove: '{{category}}を削除',
+  },
   route: { showMore: 'ほか{{hiddenCount}}件' },
   startedAt: '開始日時',
   endedAt: '終了日時',

@@ -6,14 +6,19 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { NumberField } from '../../components/form/NumberField';
+import { SelectField } from '../../components/form/SelectField';
 import { IconButton } from '../../components/IconButton';
 import { Section } from '../../components/Section';
 import { parseIntegerInput } from '../../domain/numberInput';
 import type { Expense } from '../../domain/records/recordTypes';
-import { MAX_EXPENSE_COUNT } from '../../domain/records/schemas/workReportSchema';
+import {
+  EXPENSE_CATEGORIES,
+  MAX_EXPENSE_COUNT,
+} from '../../domain/records/schemas/workReportSchema';
 import { sumExpenses } from '../../domain/workReport/totals';
 import { useFormatter } from '../../i18n/useFormatter';
 import { SPACING } from '../../theme/metrics';
+import { useIsCompactLayout } from '../../theme/useIsCompactLayout';
 import { ExpenseCategoryButtons } from './ExpenseCategoryButtons';
 import type { ReportFormValues } from './reportForm';
 
@@ -24,6 +29,7 @@ export function ExpensesSection(): ReactElement {
     values: { expenses },
     setFieldValue,
   } = useFormikContext<ReportFormValues>();
+  const fieldStyle = useIsCompactLayout() ? styles.compactField : styles.field;
   const [addedIndex, setAddedIndex] = useState<number | null>(null);
   const totalYen = sumExpenses(
     expenses.map(({ category, amountYen }) => ({
@@ -31,6 +37,10 @@ export function ExpensesSection(): ReactElement {
       amountYen: parseIntegerInput(amountYen) ?? 0,
     })),
   );
+  const categoryOptions = EXPENSE_CATEGORIES.map((value) => ({
+    value,
+    label: t(`common.expenseCategories.${value}`),
+  }));
   const hasTotal = expenses.length > 0 && Number.isSafeInteger(totalYen);
 
   function addExpense(category: Expense['category']): void {
@@ -50,14 +60,25 @@ export function ExpensesSection(): ReactElement {
           const label = t(`common.expenseCategories.${category}`);
           return (
             <View key={index} style={styles.row}>
-              <View style={styles.amount}>
-                <NumberField
-                  name={`expenses[${index}].amountYen`}
-                  label={label}
-                  unit={t('workReport.units.yen')}
-                  placeholder="0"
-                  autoFocus={index === addedIndex}
-                />
+              <View style={styles.fields}>
+                <View style={fieldStyle}>
+                  <SelectField
+                    name={`expenses[${index}].category`}
+                    label={t('workReport.expenses.category')}
+                    isLabelHidden
+                    options={categoryOptions}
+                  />
+                </View>
+                <View style={fieldStyle}>
+                  <NumberField
+                    name={`expenses[${index}].amountYen`}
+                    label={label}
+                    isLabelHidden
+                    unit={t('workReport.units.yen')}
+                    placeholder="0"
+                    autoFocus={index === addedIndex}
+                  />
+                </View>
               </View>
               <View style={styles.remove}>
                 <IconButton
@@ -84,6 +105,8 @@ export function ExpensesSection(): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 4, marginRight: -SPACING.smallGap },
-  amount: { flex: 1 },
-  remove: { alignSelf: 'flex-end', paddingBottom: 4 },
+  fields: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  field: { flexGrow: 1, flexBasis: 120 },
+  compactField: { width: '100%' },
+  remove: { paddingTop: 4 },
 });
