@@ -4,6 +4,7 @@ import {
   buildExpiryItem,
   buildInstant,
   buildReminderRule,
+  buildRollCall,
   buildVehicle,
   buildWorkReport,
   TEST_DATE,
@@ -121,6 +122,27 @@ describe('taps', () => {
 
     expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
   });
+
+  it.each([
+    ['pre_roll_call', /^Mon, 15 March · /],
+    ['post_roll_call', /^Sun, 14 March · /],
+  ] as const)(
+    'during an open night shift, opens a %s reminder on %s',
+    async (recordType, subtitle) => {
+      const openShift = buildRollCall({
+        date: '2027-03-14',
+        at: buildInstant('2027-03-14', '22:00'),
+      });
+      const { tapNotification } = await renderWithRecords(
+        buildReminderRule({ recordType }),
+        openShift,
+      );
+
+      await tapNotification();
+
+      expect(screen.getByText(subtitle)).toBeOnTheScreen();
+    },
+  );
 
   it('opens an expiry from a cold start', async () => {
     const { notifications, getTapData, restart } = await renderWithRecords(

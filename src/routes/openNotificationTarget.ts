@@ -1,8 +1,9 @@
 import { StackActions } from '@react-navigation/native';
 
+import { getJapanDate } from '../domain/dates';
+import { REMINDER_STEPS } from '../domain/notifications/reminderSteps';
 import type { ReminderRule } from '../domain/records/recordTypes';
 import { REMINDER_RECORD_TYPES } from '../domain/records/schemas/reminderRuleSchema';
-import { REMINDER_STEPS } from '../domain/notifications/reminderSteps';
 import { selectRecord } from '../redux/selectors/records';
 import { selectCurrentVehicle } from '../redux/selectors/vehicles';
 import { selectWorkDate, selectWorkDay } from '../redux/selectors/workDay';
@@ -40,8 +41,11 @@ export function openNotificationTarget(
     if (record) navigation.navigate('ExpiryForm', { expiryId: record.id });
     else navigation.navigate('Expiries');
   } else if (isReminderRecordType(data.recordType) && vehicleId) {
-    const day = selectWorkDay(state, vehicleId, selectWorkDate(state, vehicleId, now));
-    openDayStep(navigation, day, REMINDER_STEPS[data.recordType]);
+    const step = REMINDER_STEPS[data.recordType];
+    // These two begin a working day, so yesterday's open shift must not stand in for them.
+    const isStartOfDay = step === 'inspection' || step === 'preRollCall';
+    const date = isStartOfDay ? getJapanDate(now) : selectWorkDate(state, vehicleId, now);
+    openDayStep(navigation, selectWorkDay(state, vehicleId, date), step);
   } else {
     // Home has the driving timer, and offers the vehicle setup that a reminder's form needs.
     navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Home' }));
