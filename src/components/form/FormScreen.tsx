@@ -23,6 +23,8 @@ interface FormScreenProps<Values> extends ScreenHeaderProps {
   submitLabel: string;
   submitIcon?: Icon;
   submitVariant?: 'primary' | 'danger';
+  /** Blocks submitting while a field is still receiving its value. */
+  isBusy?: boolean;
   /** Live feedback above the submit button. A submit error takes its position. */
   footerBanner?: BannerProps;
   /** Whether leaving asks first. Defaults to whether a value has changed. */
@@ -38,6 +40,7 @@ export function FormScreen<Values>({
   submitLabel,
   submitIcon = TickCircle,
   submitVariant = 'primary',
+  isBusy = false,
   footerBanner,
   hasUnsavedChanges = form.formik.dirty,
   onDiscard,
@@ -82,7 +85,7 @@ export function FormScreen<Values>({
             label={submitLabel}
             icon={submitIcon}
             variant={submitVariant}
-            isLoading={form.formik.isSubmitting}
+            isLoading={isBusy || form.formik.isSubmitting}
             onPress={() => void form.submit()}
           />
         </FormFooter>

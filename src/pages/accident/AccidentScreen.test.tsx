@@ -4,6 +4,7 @@ import {
   buildAccident,
   buildInstant,
   buildVehicle,
+  SECOND_VEHICLE_ID,
   TEST_DATE,
   TEST_VEHICLE_ID,
 } from '../../../dev/sampleData/recordBuilders';
@@ -29,6 +30,23 @@ describe('a new accident', () => {
         },
       },
     ]);
+  });
+
+  it('takes the vehicle that was chosen on the Records tab', async () => {
+    const { user, t } = await renderApp({
+      records: [
+        buildVehicle(),
+        buildVehicle({ id: SECOND_VEHICLE_ID, name: 'Hijet' }),
+        buildAccident(),
+      ],
+    });
+    await user.press(screen.getByRole('tab', { name: 'Records' }));
+    await user.press(screen.getByRole('radio', { name: 'Hijet' }));
+    await user.press(screen.getByRole('button', { name: t('records.add.title') }));
+
+    await user.press(screen.getByRole('button', { name: 'Accident' }));
+
+    expect(screen.getByRole('button', { name: /^Vehicle, Hijet/ })).toBeOnTheScreen();
   });
 
   it('hides the suggestions of a field that holds typed text', async () => {
@@ -126,6 +144,19 @@ describe('a serious accident', () => {
 
     expect(screen.getByText('This is before the accident')).toBeOnTheScreen();
     expect((await driver.listRecords('accident'))[0]?.data.reportedOn).toBeUndefined();
+  });
+
+  it('can be completed after its vehicle, the only one, was deleted', async () => {
+    const deletedVehicle = buildVehicle({ deletedAt: buildInstant(TEST_DATE, '07:00') });
+    const { user, driver } = await renderApp({ records: [deletedVehicle, ...records.slice(1)] });
+    await user.press(screen.getByRole('button', { name: /^Accident report/ }));
+    await user.paste(screen.getByLabelText('Cause'), 'Wet road');
+
+    await user.press(screen.getByRole('button', { name: 'Save accident' }));
+
+    expect(await driver.listRecords('accident')).toMatchObject([
+      { data: { vehicleId: TEST_VEHICLE_ID, cause: 'Wet road' } },
+    ]);
   });
 
   it('names the retention duty before it is deleted', async () => {

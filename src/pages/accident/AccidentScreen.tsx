@@ -16,7 +16,9 @@ import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
 import { useAppSelector, useAppStore } from '../../redux/hooks';
 import { selectAccidentDraft } from '../../redux/selectors/accidents';
+import { selectSyncedMutationId } from '../../redux/selectors/records';
 import { selectCurrentVehicle } from '../../redux/selectors/vehicles';
+import { saveRecord } from '../../redux/thunks/records';
 import type { ScreenProps } from '../../routes/RootStackParamList';
 import { PhotoField } from '../photos/PhotoField';
 import { RecordActions } from '../recordForm/RecordActions';
@@ -40,21 +42,22 @@ export function AccidentScreen({
   const today = useToday();
   const currentVehicle = useAppSelector(selectCurrentVehicle);
   const isBackdated = params.date !== undefined && params.date !== today;
-  const [draft] = useState(() =>
-    isBackdated ? undefined : selectAccidentDraft(store.getState(), params.accidentId),
+  const accidentId = useRecordId(params.accidentId);
+  const [draft] = useState(() => selectAccidentDraft(store.getState(), accidentId));
+  const [baseMutationId] = useState(() =>
+    draft ? draft.baseMutationId : selectSyncedMutationId(store.getState(), 'accident', accidentId),
   );
-  const accidentId = useRecordId(params.accidentId ?? draft?.accidentId);
-  const { record, save, remove } = useRecordEditor('accident', accidentId);
+  const { record, remove } = useRecordEditor('accident', accidentId);
   const newAccident = {
-    vehicleId: currentVehicle?.id,
+    vehicleId: params.vehicleId ?? currentVehicle?.id,
     occurredAt: isBackdated ? undefined : toInstant(clock.now()),
   };
 
   const form = useForm({
     initialValues: draft?.values ?? toFormValues(record?.data ?? newAccident),
     schema: useMemo(() => createAccidentFormSchema(clock.now), [clock]),
-    onSubmit: async (accident) => {
-      await save(accident);
+    onSubmit: async (data) => {
+      await store.dispatch(saveRecord({ type: 'accident', id: accidentId, baseMutationId, data }));
       await deleteDraft();
       toast.showSuccess(t('common.saved'));
       navigation.goBack();
@@ -62,12 +65,16 @@ export function AccidentScreen({
   });
   const { values, dirty } = form.formik;
   const hasUnsavedChanges = dirty || draft !== undefined;
-  const { setPickerOpen, deleteDraft } = useAccidentDraft(accidentId, values, hasUnsavedChanges);
+  const { isPickerOpen, setPickerOpen, deleteDraft } = useAccidentDraft(
+    { accidentId, baseMutationId },
+    values,
+    hasUnsavedChanges,
+  );
   const subtitle = useRecordSubtitle({
     date: values.occurredAt ? getInstantDate(values.occurredAt) : (params.date ?? today),
     vehicleId: values.vehicleId ?? '',
   });
-  const isAtScene = !params.accidentId && !isBackdated && !draft;
+  const isAtScene = !params.accidentId && !isBackdated;
 
   return (
     <FormScreen
@@ -75,7 +82,8 @@ export function AccidentScreen({
       title={t('accident.title')}
       subtitle={subtitle}
       submitLabel={t('accident.save')}
-      hasUnsavedChanges={hasUnsavedChanges}
+      isBusy={isPickerOpen}
+      hasUnsavedChanges={hasUnsavedChanges || isPickerOpen}
       onDiscard={() => void deleteDraft()}
     >
       <RecordStatusBanner record={record} />

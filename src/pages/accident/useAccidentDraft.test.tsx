@@ -1,8 +1,16 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
-import { buildInstant, TEST_DATE, TEST_NOW } from '../../../dev/sampleData/recordBuilders';
+import {
+  buildAccident,
+  buildInstant,
+  buildVehicle,
+  TEST_DATE,
+  TEST_NOW,
+} from '../../../dev/sampleData/recordBuilders';
 import { SAMPLE_PHOTO_URI } from '../../../dev/standIns/createMemoryImagePicker';
+import { getButton } from '../../../dev/testing/getButton';
 import { openAccidentForm } from '../../../dev/testing/openAccidentForm';
+import { renderApp } from '../../../dev/testing/renderApp';
 import { HOUR_MS } from '../../domain/dates';
 
 const DRAFT_ROW_NAME = /^Unsaved accident record/;
@@ -17,16 +25,46 @@ it('restores typed text from Home after the app is killed', async () => {
   expect(screen.getByLabelText('Other parties')).toHaveDisplayValue('品川 500 あ 12-34');
 });
 
-it('resumes from the shortcut with the original time and photo', async () => {
-  const { press, restart, saveMinorAccident, driver, t } = await openAccidentForm();
+it('resumes with the original time and photo', async () => {
+  const { press, restart, saveMinorAccident, driver } = await openAccidentForm();
   await press('Camera');
 
   await restart(TEST_NOW + HOUR_MS);
 
-  await press(t('home.shortcuts.accident'));
+  await press(DRAFT_ROW_NAME);
   await saveMinorAccident();
   expect(await driver.listRecords('accident')).toMatchObject([
     { data: { occurredAt: buildInstant(TEST_DATE, '08:00'), photoUrls: [expect.any(String)] } },
+  ]);
+});
+
+it('starts an empty form from the shortcut and keeps the older draft', async () => {
+  const { choose, press, restart, t } = await openAccidentForm();
+  await choose('Street');
+  await restart();
+
+  await press(t('home.shortcuts.accident'));
+
+  expect(screen.getByLabelText('Location')).toHaveDisplayValue('');
+  await press('Back');
+  expect(getButton(DRAFT_ROW_NAME)).toBeOnTheScreen();
+});
+
+it('reports a conflict when another phone edited the accident after the draft began', async () => {
+  const accident = buildAccident({ severity: 'serious', injuredCount: 0, damage: 'Bumper' });
+  const { user, driver, restart } = await renderApp({ records: [buildVehicle(), accident] });
+  await user.press(getButton(/^Accident report/));
+  await user.paste(screen.getByLabelText('Cause'), 'Wet road');
+  await act(() =>
+    driver.putRecords([{ ...accident, data: { ...accident.data, damage: 'Door' } }], TEST_NOW),
+  );
+  await restart(TEST_NOW + HOUR_MS);
+  await user.press(getButton(DRAFT_ROW_NAME));
+
+  await user.press(getButton('Save accident'));
+
+  expect(await driver.listRecords('accident')).toMatchObject([
+    { hasConflict: true, data: { cause: 'Wet road' } },
   ]);
 });
 

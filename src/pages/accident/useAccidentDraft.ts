@@ -1,10 +1,12 @@
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 
 import type { AccidentFormValues } from '../../domain/accidents/accidentForm';
 import { useAppDispatch } from '../../redux/hooks';
+import type { AccidentDraft } from '../../redux/selectors/accidents';
 import { setAccidentDraft } from '../../redux/thunks/accidentDrafts';
 
 interface AccidentDraftControls {
+  isPickerOpen: boolean;
   setPickerOpen: (isOpen: boolean) => Promise<void>;
   /** For a form that is closing: removes the draft and stores no further change. */
   deleteDraft: () => Promise<void>;
@@ -12,11 +14,12 @@ interface AccidentDraftControls {
 
 /** Stores the form's input on each change, so that it survives the app being killed. */
 export function useAccidentDraft(
-  accidentId: string,
+  { accidentId, baseMutationId }: Pick<AccidentDraft, 'accidentId' | 'baseMutationId'>,
   values: AccidentFormValues,
   hasUnsavedChanges: boolean,
 ): AccidentDraftControls {
   const dispatch = useAppDispatch();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
   const stateRef = useRef({ values, hasUnsavedChanges, isPickerOpen: false, isDeleted: false });
 
   const updateDraft = useCallback(
@@ -24,12 +27,12 @@ export function useAccidentDraft(
       const state = Object.assign(stateRef.current, changes);
       const isNeeded = !state.isDeleted && (state.hasUnsavedChanges || state.isPickerOpen);
       const content = isNeeded
-        ? { values: state.values, isPickerOpen: state.isPickerOpen }
+        ? { values: state.values, baseMutationId, isPickerOpen: state.isPickerOpen }
         : undefined;
       // The form still holds the input, and saving it reports a storage failure.
       await dispatch(setAccidentDraft(accidentId, content)).catch(() => undefined);
     },
-    [accidentId, dispatch],
+    [accidentId, baseMutationId, dispatch],
   );
 
   useEffect(() => {
@@ -37,7 +40,11 @@ export function useAccidentDraft(
   }, [hasUnsavedChanges, updateDraft, values]);
 
   return {
-    setPickerOpen: (isPickerOpen) => updateDraft({ isPickerOpen }),
+    isPickerOpen,
+    setPickerOpen: (isOpen) => {
+      setIsPickerOpen(isOpen);
+      return updateDraft({ isPickerOpen: isOpen });
+    },
     deleteDraft: () => updateDraft({ isDeleted: true }),
   };
 }

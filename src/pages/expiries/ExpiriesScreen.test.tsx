@@ -13,7 +13,8 @@ import { renderApp } from '../../../dev/testing/renderApp';
 import { addDays, combineDateAndTime } from '../../domain/dates';
 
 async function openExpiries(...records: SampleRecord[]) {
-  const app = await renderApp({ records: [buildVehicle(), ...records] });
+  const vehicles = records.some(({ type }) => type === 'vehicle') ? [] : [buildVehicle()];
+  const app = await renderApp({ records: [...vehicles, ...records] });
   const press = (name: string | RegExp) => app.user.press(screen.getByRole('button', { name }));
   await app.user.press(screen.getByRole('tab', { name: 'Settings' }));
   await press('Expiries');
@@ -78,6 +79,21 @@ describe('form', () => {
 
     expect(await driver.listRecords('expiry_item')).toMatchObject([
       { data: { dueDate: '2029-04-19' } },
+    ]);
+  });
+
+  it('renews the licence while there is no vehicle', async () => {
+    const { press, driver } = await openExpiries(
+      buildVehicle({ deletedAt: buildInstant(TEST_DATE, '07:00') }),
+      buildExpiryItem({ kind: 'license', dueDate: '2027-04-01' }),
+    );
+    await press(/^Driving licence, Warning/);
+
+    await press('Renewed');
+    await press('Save expiry');
+
+    expect(await driver.listRecords('expiry_item')).toMatchObject([
+      { data: { dueDate: '2030-04-01' } },
     ]);
   });
 

@@ -1,5 +1,5 @@
 import Send2 from 'iconsax-react-nativejs/dist/esm/Send2';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { array, object, string } from 'yup';
@@ -40,6 +40,7 @@ export function FeedbackScreen({ navigation }: ScreenProps<'Feedback'>): ReactEl
   const toast = useToast();
   const dispatch = useAppDispatch();
   const id = useRecordId(undefined);
+  const [isAddingPhoto, setIsAddingPhoto] = useState(false);
 
   const form = useForm({
     initialValues: INITIAL_VALUES,
@@ -61,6 +62,7 @@ export function FeedbackScreen({ navigation }: ScreenProps<'Feedback'>): ReactEl
       title={t('feedback.title')}
       submitLabel={t('feedback.send')}
       submitIcon={Send2}
+      isBusy={isAddingPhoto}
     >
       <Card>
         <SegmentedField
@@ -89,6 +91,7 @@ export function FeedbackScreen({ navigation }: ScreenProps<'Feedback'>): ReactEl
           label={t('feedback.screenshot')}
           maxCount={1}
           sources={['library']}
+          onPickerToggle={setIsAddingPhoto}
         />
       </Card>
       <AppText variant="caption" tone="neutral" align="center">

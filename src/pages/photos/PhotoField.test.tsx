@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { SAMPLE_PHOTO_URI } from '../../../dev/standIns/createMemoryImagePicker';
 import { openAccidentForm } from '../../../dev/testing/openAccidentForm';
+import { renderApp } from '../../../dev/testing/renderApp';
 import { MINUTE_MS } from '../../domain/dates';
 
 async function openFormWithLibrary(photoCount: number) {
@@ -37,6 +38,28 @@ describe('adding', () => {
     expect(screen.getByText('Camera access is off')).toBeOnTheScreen();
     await saveMinorAccident();
     expect(await driver.listRecords('accident')).toMatchObject([{ data: { photoUrls: [] } }]);
+  });
+
+  it('blocks saving until the picked photos are in the form', async () => {
+    const { press, saveMinorAccident, services, driver } = await openAccidentForm();
+    services.imagePicker.selectImages = () => new Promise(() => {});
+    await press('Camera');
+
+    await saveMinorAccident();
+
+    expect(screen.getByRole('button', { name: 'Save accident' })).toBeBusy();
+    expect(await driver.listRecords('accident')).toEqual([]);
+  });
+
+  it('blocks sending feedback until its screenshot is in the form', async () => {
+    const { user, services, t } = await renderApp();
+    services.imagePicker.selectImages = () => new Promise(() => {});
+    await user.press(screen.getByRole('tab', { name: 'Settings' }));
+    await user.press(screen.getByRole('button', { name: t('settings.feedback') }));
+
+    await user.press(screen.getByRole('button', { name: 'Library' }));
+
+    expect(screen.getByRole('button', { name: t('feedback.send') })).toBeDisabled();
   });
 
   it('keeps the first photo when the second cannot be stored', async () => {

@@ -24,8 +24,8 @@ const SOURCE_ICONS = { camera: Camera, library: Gallery };
 interface PhotoFieldProps extends FieldProps {
   maxCount: number;
   sources?: readonly ImageSource[];
-  /** Awaited before the picker opens, which is when a phone is most likely to kill the app. */
-  onPickerToggle?: (isOpen: boolean) => Promise<void>;
+  /** Open lasts until the picked photos are in the form, which must not be submitted before. */
+  onPickerToggle?: (isOpen: boolean) => Promise<void> | void;
 }
 
 /** The form value is a list of `/media/<id>` URLs. The next launch deletes unsaved photos' files. */

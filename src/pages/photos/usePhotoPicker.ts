@@ -12,7 +12,7 @@ interface PhotoPickerOptions {
   /** Receives the URLs of the photos kept so far, so that a later failure loses none of them. */
   onAdd: (urls: string[]) => Promise<unknown>;
   /** Awaited before the picker opens, and called again once its photos have been added. */
-  onPickerToggle?: (isOpen: boolean) => Promise<void>;
+  onPickerToggle?: (isOpen: boolean) => Promise<void> | void;
 }
 
 interface PhotoPicker {

@@ -4,7 +4,7 @@ import type { AccidentFormValues } from '../../domain/accidents/accidentForm';
 import { isReportOutstanding } from '../../domain/accidents/reportDeadline';
 import type { RootState } from '../store';
 import { selectLocalValue } from './localValues';
-import { selectRecord, selectRecordsOfType } from './records';
+import { selectRecordsOfType } from './records';
 
 /** The local value that holds the unsaved input of accident forms. */
 export const ACCIDENT_DRAFTS_KEY = 'accidentDrafts';
@@ -12,6 +12,8 @@ export const ACCIDENT_DRAFTS_KEY = 'accidentDrafts';
 export interface AccidentDraft {
   accidentId: string;
   values: AccidentFormValues;
+  /** The version that the input started from, so that the server can detect a later edit. */
+  baseMutationId: string | null;
   /** True at launch if the phone killed the app behind the camera or the photo library. */
   isPickerOpen: boolean;
 }
@@ -22,16 +24,11 @@ export function selectAccidentDrafts(state: RootState): readonly AccidentDraft[]
   return selectLocalValue<AccidentDraft[]>(state, ACCIDENT_DRAFTS_KEY) ?? NO_DRAFTS;
 }
 
-/** The draft of `accidentId`, or without one, the draft of an accident that was never saved. */
 export function selectAccidentDraft(
   state: RootState,
-  accidentId: string | undefined,
+  accidentId: string,
 ): AccidentDraft | undefined {
-  return selectAccidentDrafts(state).find((draft) =>
-    accidentId
-      ? draft.accidentId === accidentId
-      : !selectRecord(state, 'accident', draft.accidentId),
-  );
+  return selectAccidentDrafts(state).find((draft) => draft.accidentId === accidentId);
 }
 
 export const selectUnreportedAccidents = createSelector(

@@ -41,6 +41,7 @@ export function recoverInterruptedDraft(): AppThunk<Promise<string | undefined>>
     }
     await dispatch(
       setAccidentDraft(draft.accidentId, {
+        ...draft,
         values: { ...draft.values, photoUrls },
         isPickerOpen: false,
       }),
