@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
 import { createStyleHook } from '../theme/createStyleHook';
-import { RADIUS, SPACING } from '../theme/metrics';
+import { RADIUS, SPACING, TAB_BAR_CLEARANCE } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeProvider';
 import { AppText } from './AppText';
 
@@ -32,7 +32,14 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + SPACING.gap} />;
+  // The offset clears both the tab bar and a form's footer.
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      position="bottom"
+      bottomOffset={insets.bottom + TAB_BAR_CLEARANCE}
+    />
+  );
 }
 
 const useStyles = createStyleHook((colors) =>
@@ -42,6 +49,7 @@ const useStyles = createStyleHook((colors) =>
       alignItems: 'center',
       gap: SPACING.smallGap,
       maxWidth: '90%',
+      pointerEvents: 'none',
       paddingHorizontal: SPACING.card,
       paddingVertical: SPACING.gap,
       borderRadius: RADIUS.card,

@@ -34,6 +34,7 @@ export interface Colors {
   plateText: string;
   plateBackground: string;
   restSegment: string;
+  /** The backgrounds are opaque, so that the contrast holds on the screen's gradient too. */
   tones: Record<Tone, { text: string; background: string }>;
 }
 
@@ -72,7 +73,6 @@ export const COLORS: Record<ColorScheme, Colors> = {
     restSegment: '#0F766E',
     tones: {
       neutral: { text: '#655E59', background: '#F3F1EC' },
-      // The accent at 12% over `surface`. Opaque, so that contrast holds on the gradient too.
       accent: { text: '#A84F00', background: '#FCEFE0' },
       info: { text: '#1D4ED8', background: '#EFF6FF' },
       success: { text: '#047857', background: '#ECFDF5' },
@@ -102,11 +102,11 @@ export const COLORS: Record<ColorScheme, Colors> = {
     restSegment: '#2DD4BF',
     tones: {
       neutral: { text: '#A8A29E', background: '#2A2623' },
-      accent: { text: '#FB9A3C', background: 'rgba(234, 118, 0, 0.22)' },
-      info: { text: '#93C5FD', background: 'rgba(37, 99, 235, 0.22)' },
-      success: { text: '#34D399', background: 'rgba(4, 120, 87, 0.22)' },
-      warning: { text: '#FBBF24', background: 'rgba(180, 83, 9, 0.2)' },
-      danger: { text: '#FDA4AF', background: 'rgba(225, 29, 72, 0.18)' },
+      accent: { text: '#FB9A3C', background: '#4C3014' },
+      info: { text: '#93C5FD', background: '#202C48' },
+      success: { text: '#34D399', background: '#193027' },
+      warning: { text: '#FBBF24', background: '#3D2717' },
+      danger: { text: '#FDA4AF', background: '#421C22' },
     },
   },
 };

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
@@ -37,10 +37,16 @@ function RunningReportButton({ report }: { report: StoredRecord<'work_report'> }
 interface DayContentProps {
   day: WorkDay;
   timer: TimerState;
+  /** Shown below the status cards, before the idle timer. */
+  deadlines: ReactNode;
 }
 
 /** The day's next action or the running timer, followed by the day's four records. */
-export function DayContent({ day, timer: { running, abandoned } }: DayContentProps): ReactElement {
+export function DayContent({
+  day,
+  timer: { running, abandoned },
+  deadlines,
+}: DayContentProps): ReactElement {
   const canStartTimer = !running && !abandoned;
   const hasWarnings = useAppSelector((state) => selectDriveWarnings(state, day).length > 0);
   const prompt = getHeroPrompt(day, canStartTimer && !hasWarnings);
@@ -63,6 +69,7 @@ export function DayContent({ day, timer: { running, abandoned } }: DayContentPro
         )}
       </FadeIn>
       <StatusCards day={day} />
+      {deadlines}
       {canStartTimer && prompt !== 'drive' && (
         <FadeIn index={3}>
           <IdleTimerCard target={timerTarget} />

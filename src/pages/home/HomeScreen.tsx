@@ -38,6 +38,12 @@ export function HomeScreen(): ReactElement {
   );
   const runningKind = timer.running?.segment.kind;
   const greeting = t(`home.greetings.${getPartOfDay(getJapanTime(now))}`);
+  const deadlines = (
+    <>
+      <AccidentDeadlines />
+      <ExpiryWarnings />
+    </>
+  );
 
   return (
     <Screen
@@ -49,11 +55,10 @@ export function HomeScreen(): ReactElement {
       <ClockBanner />
       <ConflictList />
       {day && day.date !== today && <NightShiftBanner workDate={day.date} />}
-      {day ? <DayContent day={day} timer={timer} /> : <NoVehicleContent />}
+      {day ? <DayContent day={day} timer={timer} deadlines={deadlines} /> : <NoVehicleContent />}
       {(day || hasCompletedFirstPull) && (
         <>
-          <AccidentDeadlines />
-          <ExpiryWarnings />
+          {!day && deadlines}
           <SyncStatusRow isHiddenWhenSynced />
           <FadeIn index={4}>
             <Shortcuts hasVehicle={day !== undefined} />
