@@ -8,7 +8,7 @@ import { createProxyServer } from 'httpxy';
 /** The preview's `EXPO_PUBLIC_API_URL`. On one origin, the server needs no CORS. */
 export const PREVIEW_API_PATH = '/api';
 
-export interface PreviewServer {
+interface PreviewServer {
   url: string;
   stop: () => void;
 }

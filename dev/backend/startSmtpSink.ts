@@ -5,7 +5,7 @@ import { SMTPServer } from 'smtp-server';
 
 import type { Mail } from '../fakeApi/FakeState';
 
-export interface SmtpSink {
+interface SmtpSink {
   url: string;
   stop: () => Promise<void>;
 }

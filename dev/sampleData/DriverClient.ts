@@ -15,7 +15,7 @@ export interface Credentials {
 
 export type Profile = Pick<User, 'displayName' | 'businessName'>;
 
-export type ServerRecord<T extends RecordType = RecordType> = SampleRecord<T> & {
+type ServerRecord<T extends RecordType = RecordType> = SampleRecord<T> & {
   version: number;
   updatedAt: number;
   mutationId: string;

@@ -15,7 +15,7 @@ interface ScheduledNotification {
   deliveryTime: number;
 }
 
-export interface NotificationState {
+interface NotificationState {
   permissions: NotificationPermissions;
   scheduled: ScheduledNotification[];
   launchTap: TapData | null;

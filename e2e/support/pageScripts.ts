@@ -9,7 +9,7 @@ export interface DeviceState {
   storageRows: [string, string][];
 }
 
-export interface LaunchOptions {
+interface LaunchOptions {
   /** Written at the first launch. */
   deviceState: DeviceState | null;
   /** How far the phone's clock is ahead of the server's. */

@@ -23,7 +23,7 @@ export interface ApiRequest extends AxiosRequestConfig {
   isExpected: (response: AxiosResponse) => boolean;
 }
 
-export type RequestSender = <Body>(request: ApiRequest) => Promise<Body>;
+type RequestSender = <Body>(request: ApiRequest) => Promise<Body>;
 
 function parseBinaryJson(bytes: ArrayBuffer): unknown {
   try {

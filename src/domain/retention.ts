@@ -2,7 +2,7 @@ import { addYears, type IsoDate } from './dates';
 
 const RETENTION_YEARS = { roll_call: 1, work_report: 1, accident: 3 } as const;
 
-export type RetainedRecordType = keyof typeof RETENTION_YEARS;
+type RetainedRecordType = keyof typeof RETENTION_YEARS;
 
 export function getRetainUntil(type: RetainedRecordType, date: IsoDate): IsoDate {
   return addYears(date, RETENTION_YEARS[type]);

@@ -25,7 +25,7 @@ export interface DrivingCounters {
   currentRestMs: number;
 }
 
-export type DrivingLevel = 'normal' | 'warning' | 'alert';
+type DrivingLevel = 'normal' | 'warning' | 'alert';
 
 /** Epoch milliseconds. A deadline that has been reached is in the past. */
 export interface DrivingDeadlines {

@@ -2,7 +2,7 @@ import type { InspectionItem } from '../records/recordTypes';
 import { CHECKLIST, type ChecklistItem } from './checklist';
 
 /** A checklist item with the note that the driver gave it. */
-export type Finding = ChecklistItem & Pick<InspectionItem, 'note'>;
+type Finding = ChecklistItem & Pick<InspectionItem, 'note'>;
 
 // An electric van has no coolant or engine oil, and a sealed battery has no fluid to check.
 const OFTEN_ABSENT_CODES = ['coolant_level', 'engine_oil_level', 'battery_fluid_level'];

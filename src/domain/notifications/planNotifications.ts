@@ -41,7 +41,7 @@ export interface NotificationSources {
   rules: readonly StoredRecord<'reminder_rule'>[];
 }
 
-export interface NotificationPlan {
+interface NotificationPlan {
   /** In priority order: the 430 rule, expiries by date, reminders. */
   notifications: PlannedNotification[];
   /** Still valid, but their time has passed. Android may yet deliver them, so they must stay. */

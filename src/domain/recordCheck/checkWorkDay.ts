@@ -15,7 +15,7 @@ export type Omission =
   | { kind: 'unfinishedReport'; record: DatedRecord }
   | { kind: 'missingFields'; record: DatedRecord; fields: RequiredField[] };
 
-export interface WorkDayRecords {
+interface WorkDayRecords {
   day: WorkDay;
   /** The same vehicle's day before, whose shift may have run past midnight. */
   previousDay: WorkDay;

@@ -15,7 +15,7 @@ export function isUnusualDistance(distanceKm: number): boolean {
   return distanceKm > MAX_USUAL_DISTANCE_KM;
 }
 
-export interface MeterMismatch {
+interface MeterMismatch {
   kind: 'gap' | 'overlap';
   distanceKm: number;
 }

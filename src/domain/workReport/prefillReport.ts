@@ -5,7 +5,7 @@ import type { WorkReport } from '../records/recordTypes';
 export type ReportTarget = Pick<WorkReport, 'vehicleId' | 'date'>;
 
 /** What other records say about the target's vehicle and date. */
-export interface ReportContext {
+interface ReportContext {
   /** The vehicle's most recent earlier report that is finished. */
   previousReport: WorkReport | undefined;
   initialOdometer: number | null | undefined;

@@ -9,7 +9,6 @@ export const common: Catalog<typeof english> = {
   close: '閉じる',
   delete: '削除',
   done: '完了',
-  edit: '編集',
   save: '保存',
   saved: '保存しました',
   deleted: '削除しました',

@@ -8,7 +8,7 @@ import type {
 import { createLock } from '../storage/createLock';
 import { isDeliveryImminent } from './isDeliveryImminent';
 
-export interface ExpectedNotifications {
+interface ExpectedNotifications {
   channelNames: Record<NotificationChannel, string>;
   /** In priority order. */
   requests: NotificationRequest[];
@@ -17,7 +17,7 @@ export interface ExpectedNotifications {
 }
 
 /** Resolves to false if the phone refused a call. The next run repeats that call. */
-export type Reconcile = (expected: ExpectedNotifications) => Promise<boolean>;
+type Reconcile = (expected: ExpectedNotifications) => Promise<boolean>;
 
 function hasSucceeded(call: Promise<unknown>): Promise<boolean> {
   return call.then(

@@ -11,7 +11,7 @@ import {
 import { isPhotoUrl } from '../photoUrls';
 import { originFields, requiredVehicleId } from './sharedFields';
 
-export const ACCIDENT_SEVERITIES = ['minor', 'serious'] as const;
+const ACCIDENT_SEVERITIES = ['minor', 'serious'] as const;
 export const MAX_PHOTO_COUNT = 5;
 
 function requireWhenSerious<Field extends Schema>(field: Field): Field {

@@ -5,7 +5,7 @@ import { listUnansweredLegalItems } from '../../inspection/verdict';
 import { optionalDate, optionalText, requiredChoice } from '../../validation/fieldSchemas';
 import { originFields, requiredVehicleId } from './sharedFields';
 
-export const INSPECTION_RESULTS = ['ok', 'ng', 'na'] as const;
+const INSPECTION_RESULTS = ['ok', 'ng', 'na'] as const;
 
 export const inspectionItemSchema = object({
   code: requiredChoice(CHECKLIST.map(({ code }) => code)),

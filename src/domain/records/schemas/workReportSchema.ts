@@ -33,7 +33,7 @@ function createNotBeforeTest(startField: string): TestConfig<string | null | und
   };
 }
 
-export const expenseSchema = object({
+const expenseSchema = object({
   category: requiredChoice(EXPENSE_CATEGORIES),
   amountYen: requiredYen,
 }).required();
