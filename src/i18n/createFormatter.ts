@@ -12,6 +12,7 @@ import {
   type Instant,
   type IsoDate,
   type IsoMonth,
+  type TimeOfDay,
 } from '../domain/dates';
 import { formatInteger } from '../domain/numberInput';
 import type { Language } from './createI18n';
@@ -54,6 +55,11 @@ export interface Formatter {
   joinParts: (...parts: (string | false | null | undefined)[]) => string;
 }
 
+/** Without the leading zero, as `7:45`. */
+export function formatTimeOfDay(time: TimeOfDay): string {
+  return time.replace(/^0/, '');
+}
+
 export function createFormatter(language: Language): Formatter {
   const locale = language === 'ja' ? ja : enUS;
 
@@ -62,7 +68,7 @@ export function createFormatter(language: Language): Formatter {
   }
 
   function formatTime(instant: Instant): string {
-    return getJapanTime(parseInstant(instant)).replace(/^0/, '');
+    return formatTimeOfDay(getJapanTime(parseInstant(instant)));
   }
 
   return {

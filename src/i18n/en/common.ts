@@ -22,6 +22,7 @@ export const common = {
   time: 'Time',
   note: 'Note',
   vehicle: 'Vehicle',
+  deletedVehicle: '{{name}} (deleted)',
   today: 'Today',
   all: 'All',
   increase: 'Increase {{label}}',

@@ -13,7 +13,6 @@ export const exportRecords = {
   period: '{{from}} – {{to}}',
   recordCount_one: '{{number}} record',
   recordCount_other: '{{number}} records',
-  deletedVehicle: '{{name}} (deleted)',
   formats: { pdf: 'PDF', csv: 'CSV' },
   formatHints: {
     pdf: 'A4 forms to print or hand in, with accident photos.',

@@ -25,6 +25,7 @@ export const common: Catalog<typeof english> = {
   time: '時刻',
   note: 'メモ',
   vehicle: '車両',
+  deletedVehicle: '{{name}}（削除済み）',
   today: '今日',
   all: 'すべて',
   increase: '{{label}}を増やす',

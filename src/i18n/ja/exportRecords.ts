@@ -11,7 +11,6 @@ export const exportRecords: Catalog<typeof english> = {
   period: '{{from}}〜{{to}}',
   recordCount_one: '{{number}}件',
   recordCount_other: '{{number}}件',
-  deletedVehicle: '{{name}}（削除済み）',
   formats: { pdf: 'PDF', csv: 'CSV' },
   formatHints: {
     pdf: '印刷・提出用の A4 帳票です。事故の写真も入ります。',

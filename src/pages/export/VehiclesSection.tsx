@@ -12,7 +12,7 @@ export function VehiclesSection({
   const { t } = useTranslation();
   const options = vehicles.map(({ id, data: { name, deletedAt } }) => ({
     value: id,
-    label: deletedAt ? t('exportRecords.deletedVehicle', { name }) : name,
+    label: deletedAt ? t('common.deletedVehicle', { name }) : name,
   }));
   return (
     <CheckboxListField

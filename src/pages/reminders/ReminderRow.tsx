@@ -6,6 +6,7 @@ import { Toggle } from '../../components/Toggle';
 import { REMINDER_STEPS } from '../../domain/notifications/reminderSteps';
 import type { StoredRecord } from '../../domain/records/recordTypes';
 import { useToast } from '../../hooks/useToast';
+import { formatTimeOfDay } from '../../i18n/createFormatter';
 import { useFormatter } from '../../i18n/useFormatter';
 import { formatWeekdays } from '../../i18n/weekdays';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
@@ -14,7 +15,6 @@ import { saveRecord } from '../../redux/thunks/records';
 import { useRootNavigation } from '../../routes/useRootNavigation';
 import { useIsCompactLayout } from '../../theme/useIsCompactLayout';
 import { DAY_STEP_ICONS, getSyncBadge } from '../recordForm/recordAppearance';
-import { formatTimeOfDay } from './formatTimeOfDay';
 
 export function ReminderRow({ rule }: { rule: StoredRecord<'reminder_rule'> }): ReactElement {
   const { t } = useTranslation();

@@ -5,7 +5,7 @@ import { FieldFrame, type FieldProps } from '../../components/form/FieldFrame';
 import { PickerButton } from '../../components/form/PickerButton';
 import { combineDateAndTime, getJapanTime, type TimeOfDay } from '../../domain/dates';
 import { useToday } from '../../hooks/useNow';
-import { formatTimeOfDay } from './formatTimeOfDay';
+import { formatTimeOfDay } from '../../i18n/createFormatter';
 
 /** The form value is a `TimeOfDay`. The picker works in Japan time, so the digits stay as picked. */
 export function TimeOfDayField(fieldProps: FieldProps): ReactElement {

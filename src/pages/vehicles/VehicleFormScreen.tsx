@@ -9,13 +9,13 @@ import { toInstant } from '../../domain/dates';
 import { formatInteger } from '../../domain/numberInput';
 import type { Vehicle } from '../../domain/records/recordTypes';
 import { vehicleSchema } from '../../domain/records/schemas/vehicleSchema';
-import { useLocalValue } from '../../hooks/useLocalValue';
 import { useRecordEditor } from '../../hooks/useRecordEditor';
 import { useRecordId } from '../../hooks/useRecordId';
 import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { SELECTED_VEHICLE_KEY, selectDefaultVehicle } from '../../redux/selectors/vehicles';
+import { setLocalValue } from '../../redux/thunks/localValues';
 import { assignDefaultVehicle } from '../../redux/thunks/vehicles';
 import type { ScreenProps } from '../../routes/RootStackParamList';
 import { DeleteButton } from '../recordForm/DeleteButton';
@@ -33,7 +33,6 @@ export function VehicleFormScreen({ navigation, route }: ScreenProps<'VehicleFor
   const vehicleId = useRecordId(route.params.vehicleId);
   const { record, save } = useRecordEditor('vehicle', vehicleId);
   const defaultVehicle = useAppSelector(selectDefaultVehicle);
-  const [, setSelectedVehicleId] = useLocalValue<string>(SELECTED_VEHICLE_KEY);
   const isDefault = defaultVehicle === undefined || defaultVehicle.id === vehicleId;
 
   const form = useForm({
@@ -48,7 +47,7 @@ export function VehicleFormScreen({ navigation, route }: ScreenProps<'VehicleFor
       await save(vehicle);
       if (vehicle.isDefault && !isDefault) {
         await dispatch(assignDefaultVehicle(vehicleId));
-        await setSelectedVehicleId(undefined);
+        await dispatch(setLocalValue(SELECTED_VEHICLE_KEY, undefined));
       }
       toast.showSuccess(t('common.saved'));
       navigation.goBack();

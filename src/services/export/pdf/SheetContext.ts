@@ -1,4 +1,4 @@
-import { addDays, getWeekday, type IsoDate } from '../../../domain/dates';
+import { getWeekday, type IsoDate } from '../../../domain/dates';
 import type { ExportContent } from '../../../domain/export/ExportContent';
 import type { Catalog } from '../../../i18n/Catalog';
 import type { exportRecords } from '../../../i18n/en/exportRecords';
@@ -6,6 +6,7 @@ import {
   createRecordFields,
   type RecordFields,
 } from '../../../i18n/recordFields/createRecordFields';
+import { formatWeekday } from '../../../i18n/weekdays';
 import { formatRange, type ExportLocale } from '../ExportLocale';
 
 /** What every sheet needs. Text is translated and formatted here once, not for each row. */
@@ -17,12 +18,10 @@ export interface SheetContext extends ExportLocale {
   getWeekdayLabel: (date: IsoDate) => string;
 }
 
-const ANY_SUNDAY = '2023-01-01';
-
 export function createSheetContext(content: ExportContent, locale: ExportLocale): SheetContext {
   const { t, formatter } = locale;
   const weekdayLabels = Array.from({ length: 7 }, (_, weekday) =>
-    formatter.formatDate(addDays(ANY_SUNDAY, weekday), 'weekday'),
+    formatWeekday(formatter, weekday),
   );
   return {
     ...locale,

@@ -1,7 +1,7 @@
 import { listDatesOfMonth, type IsoDate, type IsoMonth } from '../../../domain/dates';
 import { CHECKLIST } from '../../../domain/inspection/checklist';
 import type { Inspection, InspectionItem } from '../../../domain/records/recordTypes';
-import { buildMonthlySheets, groupItems } from './monthlySheets';
+import { buildMonthlySheets, groupByKey } from './monthlySheets';
 import { PAGE_WIDTH } from './pageMetrics';
 import type { Cell, Row, Sheet, Table } from './Sheet';
 import { formatDay, type SheetContext } from './SheetContext';
@@ -19,7 +19,7 @@ const RESULT_CELLS: Record<InspectionItem['result'], Cell> = {
   na: { text: '–' },
 };
 
-const CHECKLIST_SECTIONS = groupItems(CHECKLIST, ({ group, location }) =>
+const CHECKLIST_SECTIONS = groupByKey(CHECKLIST, ({ group, location }) =>
   group === 'legal' ? location : group,
 );
 

@@ -6,7 +6,7 @@ import { buildRecordSummary, type RecordOrigin } from './sheetSummary';
 type Group<Item> = [Item, ...Item[]];
 
 /** The groups, in the order of their first items. */
-export function groupItems<Item>(
+export function groupByKey<Item>(
   items: readonly Item[],
   getKey: (item: Item) => string,
 ): Group<Item>[] {
@@ -31,8 +31,8 @@ export function buildMonthlySheets<Data extends RecordOrigin & { date: IsoDate }
 ): Sheet[] {
   const getSheetKey = ({ date, plate, driverName }: Data): string =>
     JSON.stringify([getMonth(date), plate, driverName]);
-  return groupItems(records, ({ vehicleId }) => vehicleId)
-    .flatMap((vehicleRecords) => groupItems(vehicleRecords, getSheetKey))
+  return groupByKey(records, ({ vehicleId }) => vehicleId)
+    .flatMap((vehicleRecords) => groupByKey(vehicleRecords, getSheetKey))
     .map((monthRecords) => {
       const month = getMonth(monthRecords[0].date);
       return {

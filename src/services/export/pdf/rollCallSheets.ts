@@ -2,12 +2,12 @@ import { formatDecimal } from '../../../domain/numberInput';
 import type { RollCall } from '../../../domain/records/recordTypes';
 import { listFlagReasons, type FlagReason } from '../../../domain/rollCall/flags';
 import { formatWorkTime } from '../../../i18n/recordFields/workTimes';
-import { buildMonthlySheets, groupItems } from './monthlySheets';
+import { buildMonthlySheets, groupByKey } from './monthlySheets';
 import { buildNoteRows } from './noteRows';
 import type { Cell, Row, Sheet } from './Sheet';
 import { formatDay, type SheetContext } from './SheetContext';
 
-const COLUMN_WIDTHS = [50, 38, 44, 58, 86, 46, 50, 38, 42, 32, 36, 86, 96];
+const COLUMN_WIDTHS_PX = [50, 38, 44, 58, 86, 46, 50, 38, 42, 32, 36, 86, 96];
 
 function buildHeaderRow({ fields: { roll_call: fields }, text }: SheetContext): Row {
   const headers = text.rollCallHeaders;
@@ -72,12 +72,12 @@ function buildDayRows(context: SheetContext, rollCalls: RollCall[]): Row[] {
 export function buildRollCallSheets(context: SheetContext): Sheet[] {
   const headerRows = [buildHeaderRow(context)];
   return buildMonthlySheets(context, context.content.records.roll_call, (rollCalls) => {
-    const rowGroups = groupItems(rollCalls, ({ date }) => date).map((dayRollCalls) =>
+    const rowGroups = groupByKey(rollCalls, ({ date }) => date).map((dayRollCalls) =>
       buildDayRows(context, dayRollCalls),
     );
     return {
       title: context.text.titles.roll_call,
-      tables: [{ columnWidths: COLUMN_WIDTHS, headerRows, rowGroups }],
+      tables: [{ columnWidths: COLUMN_WIDTHS_PX, headerRows, rowGroups }],
       legend: context.text.rollCallLegend,
     };
   });
