@@ -1,12 +1,7 @@
-import type { Page } from '@playwright/test';
-
 import { buildRollCall, buildVehicle, TEST_NOW } from '../dev/sampleData/recordBuilders';
 import { HOUR_MS } from '../src/domain/dates';
 import { expect, test } from './support/fixtures';
-
-async function clickButtons(page: Page, ...names: (string | RegExp)[]) {
-  for (const name of names) await page.getByRole('button', { name }).click();
-}
+import { answerItem, clickButtons } from './support/locators';
 
 test('does not let a later "All OK" hide an NG from another phone', async ({
   startApp,
@@ -16,10 +11,7 @@ test('does not let a later "All OK" hide an NG from another phone', async ({
   const second = await openPhone({ driver, now: TEST_NOW + HOUR_MS });
   await second.setAirplaneMode(true);
   await clickButtons(firstPage, 'Start inspection', 'All OK');
-  await firstPage
-    .getByRole('radiogroup', { name: 'Brake pedal travel and effect' })
-    .getByRole('radio', { name: 'NG' })
-    .click();
+  await answerItem(firstPage, 'Brake pedal travel and effect', 'NG');
   await clickButtons(firstPage, 'Save inspection');
   await expect.poll(() => driver.listRecords('inspection')).toHaveLength(1);
   await clickButtons(second.page, 'Start inspection', 'All OK', 'Save inspection');

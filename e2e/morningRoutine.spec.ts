@@ -2,10 +2,7 @@ import { generateCredentials } from '../dev/sampleData/DriverClient';
 import { buildInstant, TEST_DATE } from '../dev/sampleData/recordBuilders';
 import { HOUR_MS, parseInstant } from '../src/domain/dates';
 import { expect, test } from './support/fixtures';
-
-function getButton(page, name) {
-  return page.getByRole('button', { name });
-}
+import { answerItem, getButton } from './support/locators';
 
 async function signUp(page, { email, password }) {
   await getButton(page, 'Create an account').click();
@@ -61,10 +58,7 @@ test('a legal item at NG shows "Not permitted" on Home @acceptance-03', async ({
   const { page } = await startApp();
   await getButton(page, 'Start inspection').click();
   await getButton(page, 'All OK').click();
-  await page
-    .getByRole('radiogroup', { name: 'Tire pressure' })
-    .getByRole('radio', { name: 'NG' })
-    .click();
+  await answerItem(page, 'Tire pressure', 'NG');
 
   await getButton(page, 'Save inspection').click();
 
@@ -153,10 +147,7 @@ test('a phone that is an hour fast still syncs, and says that its clock is off',
 test('saving an incomplete inspection scrolls to the unanswered item', async ({ startApp }) => {
   const { page } = await startApp();
   await getButton(page, 'Start inspection').click();
-  await page
-    .getByRole('radiogroup', { name: 'License and vehicle papers' })
-    .getByRole('radio', { name: 'OK' })
-    .click();
+  await answerItem(page, 'License and vehicle papers', 'OK');
 
   await getButton(page, 'Save inspection').click();
 

@@ -10,16 +10,9 @@ import {
 import { buildShift, getTestTime } from '../dev/sampleData/shiftBuilders';
 import { addDays, HOUR_MS, MINUTE_MS } from '../src/domain/dates';
 import { expect, test } from './support/fixtures';
+import { answerItem, clickButtons, getButton, getField } from './support/locators';
 
 const YESTERDAY = addDays(TEST_DATE, -1);
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name });
-}
-
-function getField(page: Page, name: string) {
-  return page.getByRole('textbox', { name, exact: true });
-}
 
 async function findTodaysReport(driver: DriverClient) {
   return (await driver.listRecords('work_report')).find(({ data }) => data.date === TEST_DATE)
@@ -38,10 +31,7 @@ test('starting a drive while not permitted warns and notes the dismissal @accept
   const { page, driver } = await startApp();
   await getButton(page, 'Start inspection').click();
   await getButton(page, 'All OK').click();
-  await page
-    .getByRole('radiogroup', { name: 'Tire pressure' })
-    .getByRole('radio', { name: 'NG' })
-    .click();
+  await answerItem(page, 'Tire pressure', 'NG');
   await getButton(page, 'Save inspection').click();
   await expect(getButton(page, /^Inspection, Not permitted/)).toBeVisible();
 
@@ -132,16 +122,15 @@ test('an ordinary day takes 16 taps', async ({ startApp }) => {
   await page.exposeFunction('countTap', () => (tapCount += 1));
   await page.evaluate('document.addEventListener("pointerdown", () => countTap(), true)');
 
-  for (const name of [
+  await clickButtons(
+    page,
     'Start inspection',
     'All OK',
     'Save inspection',
     'Start pre roll call',
     'As usual',
     'Save roll call',
-  ]) {
-    await getButton(page, name).click();
-  }
+  );
   await expect(page.getByText('Ready to set off')).toBeVisible();
   await getButton(page, 'Start driving').click();
   await page.getByRole('progressbar').waitFor();
@@ -156,9 +145,7 @@ test('an ordinary day takes 16 taps', async ({ startApp }) => {
     await page.keyboard.type(text);
   }
   await page.getByRole('radio', { name: template.data.name }).click();
-  for (const name of ['Save report', 'Start post roll call', 'As usual', 'Save roll call']) {
-    await getButton(page, name).click();
-  }
+  await clickButtons(page, 'Save report', 'Start post roll call', 'As usual', 'Save roll call');
 
   await expect(page.getByText('The day is fully recorded')).toBeVisible();
   expect(tapCount).toBe(16);

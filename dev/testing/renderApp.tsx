@@ -1,5 +1,6 @@
 import { act, render, screen, userEvent } from '@testing-library/react-native';
 import type { TFunction } from 'i18next';
+import type { Role } from 'react-native';
 
 import { App } from '../../App';
 import { createI18n, type Language } from '../../src/i18n/createI18n';
@@ -30,6 +31,7 @@ interface RenderAppOptions extends TestDriverOptions {
 interface RenderedApp extends TestEnvironment {
   t: TFunction;
   user: ReturnType<typeof userEvent.setup>;
+  press: (name: string | RegExp, role?: Role) => Promise<void>;
   /** Moves the clock, and fires each timer that falls due. */
   advanceTime: (durationMs: number) => Promise<void>;
   setOnline: (isOnline: boolean) => Promise<void>;
@@ -63,13 +65,15 @@ export async function renderApp(options: RenderAppOptions = {}): Promise<Rendere
   }
   await arrange?.({ api, driver, services });
   await launchApp(services);
+  const user = userEvent.setup();
 
   return {
     api,
     driver,
     services,
     t: createI18n(language).t,
-    user: userEvent.setup(),
+    user,
+    press: (name, role = 'button') => user.press(screen.getByRole(role, { name })),
     advanceTime,
     async setOnline(isOnline) {
       await act(() => services.network.setOnline(isOnline));

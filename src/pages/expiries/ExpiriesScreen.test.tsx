@@ -15,10 +15,9 @@ import { addDays, combineDateAndTime } from '../../domain/dates';
 async function openExpiries(...records: SampleRecord[]) {
   const vehicles = records.some(({ type }) => type === 'vehicle') ? [] : [buildVehicle()];
   const app = await renderApp({ records: [...vehicles, ...records] });
-  const press = (name: string | RegExp) => app.user.press(screen.getByRole('button', { name }));
-  await app.user.press(screen.getByRole('tab', { name: 'Settings' }));
-  await press('Expiries');
-  return { ...app, press };
+  await app.press('Settings', 'tab');
+  await app.press('Expiries');
+  return app;
 }
 
 describe('list', () => {

@@ -15,17 +15,15 @@ const MISSING_PHOTO_URL = '/media/00000000-0000-4000-8000-00000000aaaa';
 
 async function openExport(records = [buildRollCall()]) {
   const app = await renderApp({ records: [buildVehicle(), ...records] });
-  const press = (name, role = 'button') => app.user.press(screen.getByRole(role, { name }));
-  await press('Export');
+  await app.press('Export');
   return {
     ...app,
-    press,
     async submit(name = 'Export PDF') {
-      await press(name);
+      await app.press(name);
       await app.advanceTime(100);
     },
     async pickDate(label, date) {
-      await press(new RegExp(`^${label},`));
+      await app.press(new RegExp(`^${label},`));
       await act(() =>
         app.services.DatePicker.getOpenPicker().onConfirm(combineDateAndTime(date, '12:00')),
       );

@@ -6,11 +6,9 @@ import { combineDateAndTime } from '../../domain/dates';
 
 async function openReminders(...rules: ReturnType<typeof buildReminderRule>[]) {
   const app = await renderApp({ records: [buildVehicle(), ...rules] });
-  const press = (name: string | RegExp, role = 'button') =>
-    app.user.press(screen.getByRole(role, { name }));
-  await press('Settings', 'tab');
-  await press('Reminders');
-  return { ...app, press };
+  await app.press('Settings', 'tab');
+  await app.press('Reminders');
+  return app;
 }
 
 it('saves a rule with the usual time of its record type', async () => {

@@ -9,7 +9,7 @@ import { workReportSchema } from './workReportSchema';
 
 const castReport = (values) => workReportSchema.validateSync(buildWorkReport(values).data);
 const castRollCall = (values) => rollCallSchema.validateSync(buildRollCall(values).data);
-const fieldError = (path, message) => expect.objectContaining({ path, message });
+const matchFieldError = (path, message) => expect.objectContaining({ path, message });
 
 it.each(['３０，０００', '¥30,000', '30000円'])('reads the sales %p as 30000', (salesYen) => {
   expect(castReport({ salesYen }).salesYen).toBe(30_000);
@@ -20,12 +20,12 @@ it.each(['52,340', ' 52340 km'])('reads the meter %p as 52340', (endMeter) => {
 });
 
 it.each(['1e3', '12.5', '-1', '3万'])('refuses the sales %p', (salesYen) => {
-  expect(() => castReport({ salesYen })).toThrow(fieldError('salesYen', 'validation.integer'));
+  expect(() => castReport({ salesYen })).toThrow(matchFieldError('salesYen', 'validation.integer'));
 });
 
 it('compares the meters as numbers, and reports the end meter', () => {
   expect(() => castReport({ startMeter: '1,000', endMeter: '999' })).toThrow(
-    fieldError('endMeter', 'validation.endMeterBelowStart'),
+    matchFieldError('endMeter', 'validation.endMeterBelowStart'),
   );
 });
 
@@ -39,13 +39,13 @@ it.each(['0,15', '０．１５'])('reads the alcohol reading %p as 0.15', (alcoh
 
 it('refuses an alcohol reading above 2', () => {
   expect(() => castRollCall({ alcoholMgL: '2.01' })).toThrow(
-    fieldError('alcoholMgL', 'validation.max'),
+    matchFieldError('alcoholMgL', 'validation.max'),
   );
 });
 
 it('does not read a blank alcohol reading as 0', () => {
   expect(() => castRollCall({ alcoholMgL: '' })).toThrow(
-    fieldError('alcoholMgL', 'validation.alcoholReading'),
+    matchFieldError('alcoholMgL', 'validation.alcoholReading'),
   );
 });
 

@@ -124,17 +124,17 @@ describe('the forms', () => {
   });
 
   it('prints every legally required field of a work report', () => {
-    const at = (time) => buildInstant(TEST_DATE, time);
+    const getInstant = (time) => buildInstant(TEST_DATE, time);
     const report = buildWorkReport({
-      startedAt: at('07:45'),
+      startedAt: getInstant('07:45'),
       startLocation: 'Depot',
-      endedAt: at('17:00'),
+      endedAt: getInstant('17:00'),
       endLocation: 'Home',
       routeText: 'Shibaura',
       note: 'Delayed',
       segments: [
-        { kind: 'drive', start: at('08:00'), end: at('11:30') },
-        { kind: 'rest', start: at('11:30'), end: at('12:15'), location: 'Park' },
+        { kind: 'drive', start: getInstant('08:00'), end: getInstant('11:30') },
+        { kind: 'rest', start: getInstant('11:30'), end: getInstant('12:15'), location: 'Park' },
       ],
     });
 
