@@ -17,6 +17,10 @@ pub struct Config {
     #[arg(long, env, default_value_t = 10, value_parser = value_parser!(u32).range(2..))]
     pub database_pool_size: u32,
 
+    /// Idle time before the LISTEN connection is pinged, and the time allowed for the reply.
+    #[arg(long, env, default_value_t = 30, value_parser = value_parser!(u64).range(1..=3600))]
+    pub listen_ping_seconds: u64,
+
     /// Key for tokens and reset codes: 32 bytes or more, identical on every instance.
     #[arg(long, env, hide_env_values = true)]
     pub jwt_secret: String,

@@ -1,8 +1,11 @@
+use std::convert::Infallible;
 use std::time::Duration;
 
-use sqlx::{PgPool, postgres::PgListener};
+use anyhow::Context;
+use sqlx::{Acquire, Connection, PgPool, postgres::PgListener};
+use tokio::time::timeout;
 
-use super::subscribers::{Event, Subscribers};
+use super::subscribers::Event;
 use super::{DATA_CHANGED_CHANNEL, SESSION_REVOKED_CHANNEL};
 use crate::state::AppState;
 
@@ -23,8 +26,8 @@ impl EventListener {
 
     pub async fn forward_events(mut self, state: &AppState) {
         loop {
-            self.forward_until_disconnected(&state.subscribers).await;
-            tracing::warn!("LISTEN connection lost");
+            let Err(error) = self.forward_until_disconnected(state).await;
+            tracing::warn!(error = format!("{error:#}"), "LISTEN connection lost");
             self = Self::reconnect(&state.pool).await;
             // Any notification may have been missed meanwhile.
             state.subscribers.send_to_all(Event::SessionRevoked);
@@ -32,14 +35,24 @@ impl EventListener {
         }
     }
 
-    async fn forward_until_disconnected(mut self, subscribers: &Subscribers) {
-        while let Ok(Some(notification)) = self.0.try_recv().await {
+    async fn forward_until_disconnected(mut self, state: &AppState) -> anyhow::Result<Infallible> {
+        let ping_interval = Duration::from_secs(state.config.listen_ping_seconds);
+        loop {
+            let Ok(result) = timeout(ping_interval, self.0.try_recv()).await else {
+                // A connection that only reads cannot detect that a failover or a NAT dropped it.
+                let ping = self.0.acquire().await?.ping();
+                timeout(ping_interval, ping)
+                    .await
+                    .context("ping timed out")??;
+                continue;
+            };
+            let notification = result?.context("connection closed")?;
             let event = match notification.channel() {
                 SESSION_REVOKED_CHANNEL => Event::SessionRevoked,
                 _ => Event::DataChanged,
             };
             if let Ok(user_id) = notification.payload().parse() {
-                subscribers.send_to_user(user_id, event);
+                state.subscribers.send_to_user(user_id, event);
             }
         }
     }

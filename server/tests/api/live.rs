@@ -179,6 +179,17 @@ async fn socket_is_notified_after_a_database_outage(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn socket_is_notified_after_the_listen_connection_stalls(pool: PgPool) {
+    let proxy = DatabaseProxy::start(&pool).await;
+    let app = TestApp::start_with_options(&proxy.pool, &["--listen-ping-seconds=1"]).await;
+    let mut socket = TestSocket::connect(&app.sign_up().await).await;
+
+    proxy.stall_listen_connection();
+
+    socket.assert_changed().await;
+}
+
+#[sqlx::test]
 async fn shutdown_closes_the_socket(pool: PgPool) {
     let app = TestApp::start(&pool).await;
     let mut socket = TestSocket::connect(&app.sign_up().await).await;
