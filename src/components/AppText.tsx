@@ -5,7 +5,7 @@ import type { Tone } from '../theme/colors';
 import { useTheme } from '../theme/ThemeProvider';
 import { MAX_FONT_SCALE, TYPOGRAPHY, type TextVariant } from '../theme/typography';
 
-export interface AppTextProps extends TextProps {
+interface AppTextProps extends TextProps {
   variant?: TextVariant;
   /** `neutral` is secondary text. Without a tone, the text has the primary colour. */
   tone?: Tone;

@@ -38,25 +38,29 @@ export function ConfirmDialog({
   return (
     <Overlay label={title} position="center" onDismiss={() => onAnswer(false)}>
       <FadeIn style={styles.dialog}>
-        <ScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
+        <ScrollView
+          contentContainerStyle={styles.content}
+          alwaysBounceVertical={false}
+          tabIndex={0}
+        >
           <IconTile icon={Danger} tone={tone} size={48} />
           <AppText role="heading" variant="heading">
             {title}
           </AppText>
           <AppText tone="neutral">{message}</AppText>
-          <View style={styles.buttons}>
-            <Button
-              label={confirmLabel}
-              variant={isDangerous ? 'danger' : 'primary'}
-              onPress={() => onAnswer(true)}
-            />
-            <Button
-              label={cancelLabel ?? t('common.cancel')}
-              variant={isDangerous ? 'primary' : 'neutral'}
-              onPress={() => onAnswer(false)}
-            />
-          </View>
         </ScrollView>
+        <View style={styles.buttons}>
+          <Button
+            label={confirmLabel}
+            variant={isDangerous ? 'danger' : 'primary'}
+            onPress={() => onAnswer(true)}
+          />
+          <Button
+            label={cancelLabel ?? t('common.cancel')}
+            variant={isDangerous ? 'primary' : 'neutral'}
+            onPress={() => onAnswer(false)}
+          />
+        </View>
       </FadeIn>
     </Overlay>
   );
@@ -71,7 +75,7 @@ const useStyles = createStyleHook((colors) =>
       borderRadius: RADIUS.sheet,
       backgroundColor: colors.surface,
     },
-    content: { gap: 10, padding: SPACING.screen },
-    buttons: { gap: SPACING.smallGap, marginTop: SPACING.smallGap },
+    content: { gap: 10, padding: SPACING.screen, paddingBottom: 10 },
+    buttons: { gap: SPACING.smallGap, padding: SPACING.screen, paddingTop: SPACING.smallGap },
   }),
 );

@@ -40,6 +40,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.gap,
     paddingVertical: 32,
   },
-  title: { marginTop: 10 },
+  title: { marginTop: 10, fontSize: 18 },
   action: { minWidth: 200, marginTop: SPACING.card },
 });

@@ -12,7 +12,7 @@ import { Badge, type BadgeProps } from './Badge';
 import { IconTile } from './IconTile';
 import { PressableScale } from './PressableScale';
 
-export interface ListRowProps {
+interface ListRowProps {
   title: string;
   subtitle?: string;
   icon?: Icon;

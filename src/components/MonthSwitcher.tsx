@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { shiftMonth, type IsoMonth } from '../domain/dates';
 import { useFormatter } from '../i18n/useFormatter';
-import { PeriodSwitcher } from './PeriodSwitcher';
+import { PeriodPager } from './PeriodPager';
 
 interface MonthSwitcherProps {
   month: IsoMonth;
@@ -15,7 +15,7 @@ export function MonthSwitcher({ month, onChange, maxMonth }: MonthSwitcherProps)
   const { t } = useTranslation();
   const { formatMonth } = useFormatter();
   return (
-    <PeriodSwitcher
+    <PeriodPager
       title={formatMonth(month)}
       previousLabel={t('common.previousMonth')}
       nextLabel={t('common.nextMonth')}

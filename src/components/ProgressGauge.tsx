@@ -6,7 +6,7 @@ import { useTheme } from '../theme/ThemeProvider';
 import { AppText } from './AppText';
 
 // The drawing is centred on the origin of a 100 × 100 view box.
-const TICK_COUNT = 48;
+const TICKS_PER_TURN = 48;
 const TICK_INNER_RADIUS = 45;
 const TICK_OUTER_RADIUS = 49;
 const RING_RADIUS = 36.5;
@@ -53,13 +53,15 @@ export const ProgressGauge = memo(function ProgressGauge({
       style={[styles.gauge, { width: size, height: size }]}
     >
       <Svg width={size} height={size} viewBox="-50 -50 100 100" style={StyleSheet.absoluteFill}>
-        {Array.from({ length: TICK_COUNT }, (_, index) => (
+        {Array.from({ length: TICKS_PER_TURN }, (_, index) => (
           <Line
             key={index}
             y1={-TICK_INNER_RADIUS}
             y2={-TICK_OUTER_RADIUS}
-            transform={`rotate(${(index / TICK_COUNT) * 360})`}
-            stroke={index / TICK_COUNT >= warningFrom ? colors.tones.warning.text : colors.border}
+            transform={`rotate(${(index / TICKS_PER_TURN) * 360})`}
+            stroke={
+              index / TICKS_PER_TURN >= warningFrom ? colors.tones.warning.text : colors.border
+            }
             strokeWidth={1.2}
             strokeLinecap="round"
           />

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ArrowLeft2 from 'iconsax-react-nativejs/dist/esm/ArrowLeft2';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { createStyleHook } from '../theme/createStyleHook';
 import { SPACING } from '../theme/metrics';
@@ -11,6 +11,8 @@ import { IconButton } from './IconButton';
 
 // The header does not scroll, so large text must leave room for the content.
 const MAX_HEADER_FONT_SCALE = 1.3;
+// Below this width, the Japanese greeting would wrap at the large size.
+const MIN_LARGE_TITLE_WIDTH = 340;
 
 export interface ScreenHeaderProps {
   title: string;
@@ -30,6 +32,8 @@ export function ScreenHeader({
   const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { width, fontScale } = useWindowDimensions();
+  const hasLargeTitle = isRoot && width / fontScale >= MIN_LARGE_TITLE_WIDTH;
   return (
     <View style={styles.header}>
       {!isRoot && (
@@ -42,7 +46,7 @@ export function ScreenHeader({
       <View style={styles.text}>
         <AppText
           role="heading"
-          variant={isRoot ? 'title' : 'heading'}
+          variant={hasLargeTitle ? 'title' : 'heading'}
           maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
           style={styles.title}
         >

@@ -35,7 +35,7 @@ export function StatusCard({
   return (
     <PressableScale label={label} onPress={onPress} style={styles.card}>
       <View style={styles.header}>
-        <IconTile icon={icon} tone={tone} size={36} />
+        <IconTile icon={icon} tone={tone} size={34} />
         <AppText variant="label" tone="neutral" style={styles.title}>
           {title}
         </AppText>
@@ -62,7 +62,7 @@ const useStyles = createStyleHook((colors) =>
       borderRadius: RADIUS.card,
       backgroundColor: colors.surface,
     },
-    header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.smallGap },
+    header: { flexDirection: 'row', alignItems: 'center', gap: 7 },
     title: { flex: 1 },
     body: { gap: 2, marginTop: 2 },
   }),

@@ -3,18 +3,18 @@ import { useColorScheme } from 'react-native';
 
 import { COLORS, type Colors, type ColorScheme } from './colors';
 
-export type AppearancePreference = 'system' | ColorScheme;
+export type AppearanceSetting = 'system' | ColorScheme;
 
 const ColorSchemeContext = createContext<ColorScheme>('light');
 
 interface ThemeProviderProps {
-  appearance: AppearancePreference;
+  appearance: AppearanceSetting;
   children: ReactNode;
 }
 
 export function ThemeProvider({ appearance, children }: ThemeProviderProps): ReactElement {
-  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const scheme = appearance === 'system' ? systemScheme : appearance;
+  const deviceScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = appearance === 'system' ? deviceScheme : appearance;
   return <ColorSchemeContext value={scheme}>{children}</ColorSchemeContext>;
 }
 

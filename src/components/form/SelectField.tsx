@@ -18,7 +18,7 @@ import { FieldFrame, type FieldProps } from './FieldFrame';
 import { useFieldError } from './useFieldError';
 import { useInputStyles } from './useInputStyles';
 
-export interface SelectOption<Value extends string> {
+interface SelectOption<Value extends string> {
   value: Value;
   label: string;
 }

@@ -28,7 +28,7 @@ function getPartOfDay(time: TimeOfDay): 'morning' | 'afternoon' | 'evening' {
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
-  const { formatDate } = useFormatter();
+  const { formatDate, joinParts } = useFormatter();
   const now = useNow();
   const today = getJapanDate(now);
   const day = useCurrentWorkDay(now);
@@ -47,9 +47,11 @@ export function HomeScreen(): ReactElement {
 
   return (
     <Screen
+      // A new work date starts at the top of the screen.
+      key={day?.date}
       isRoot
       title={runningKind ? t(`home.activities.${runningKind}`) : greeting}
-      subtitle={formatDate(today)}
+      subtitle={joinParts(formatDate(today), timer.running?.report.data.plate)}
       actions={<NoticesButton />}
     >
       <ClockBanner />

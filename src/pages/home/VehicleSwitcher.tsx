@@ -8,14 +8,14 @@ import { Button } from '../../components/Button';
 import { OptionList } from '../../components/OptionList';
 import { PlateBadge } from '../../components/PlateBadge';
 import { PressableScale } from '../../components/PressableScale';
-import { useLocalValue } from '../../hooks/useLocalValue';
 import { useToast } from '../../hooks/useToast';
-import { useAppSelector } from '../../redux/hooks';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import {
   SELECTED_VEHICLE_KEY,
   selectActiveVehicles,
   selectCurrentVehicle,
 } from '../../redux/selectors/vehicles';
+import { setLocalValue } from '../../redux/thunks/localValues';
 import { useRootNavigation } from '../../routes/useRootNavigation';
 import { SIZE } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
@@ -28,7 +28,7 @@ export function VehicleSwitcher(): ReactElement | null {
   const navigation = useRootNavigation();
   const vehicles = useAppSelector(selectActiveVehicles);
   const currentVehicle = useAppSelector(selectCurrentVehicle);
-  const [, setSelectedVehicleId] = useLocalValue<string>(SELECTED_VEHICLE_KEY);
+  const dispatch = useAppDispatch();
   const [isOpen, setIsOpen] = useState(false);
   if (!currentVehicle) return null;
 
@@ -54,7 +54,7 @@ export function VehicleSwitcher(): ReactElement | null {
             value={currentVehicle.id}
             onChange={(vehicleId) => {
               setIsOpen(false);
-              setSelectedVehicleId(vehicleId).catch(toast.showError);
+              dispatch(setLocalValue(SELECTED_VEHICLE_KEY, vehicleId)).catch(toast.showError);
             }}
           />
           <Button

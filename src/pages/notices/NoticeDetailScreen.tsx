@@ -18,7 +18,7 @@ import { CATEGORY_APPEARANCE, getNoticeText } from './noticeAppearance';
 export function NoticeDetailScreen({ route }: ScreenProps<'NoticeDetail'>): ReactElement {
   const { noticeId } = route.params;
   const { t } = useTranslation();
-  const { language, formatDate } = useFormatter();
+  const { language, formatDate, joinParts } = useFormatter();
   const notice = useListNoticesQuery().data?.find(({ id }) => id === noticeId);
   const [markNoticeRead] = useMarkNoticeReadMutation();
   const isUnread = notice !== undefined && !notice.readAt;
@@ -42,8 +42,11 @@ export function NoticeDetailScreen({ route }: ScreenProps<'NoticeDetail'>): Reac
   const { title, body } = getNoticeText(notice, language);
   return (
     <Screen
-      title={t(`notices.categories.${notice.category}`)}
-      subtitle={formatDate(getInstantDate(notice.publishedAt), 'full')}
+      title={t('notices.title')}
+      subtitle={joinParts(
+        t(`notices.categories.${notice.category}`),
+        formatDate(getInstantDate(notice.publishedAt), 'withYear'),
+      )}
     >
       <Card style={styles.card}>
         <IconTile {...CATEGORY_APPEARANCE[notice.category]} size={48} />

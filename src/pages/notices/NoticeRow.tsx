@@ -36,7 +36,7 @@ export function NoticeRow({ notice }: { notice: Notice }): ReactElement {
     >
       <IconTile {...CATEGORY_APPEARANCE[notice.category]} />
       <View style={styles.text}>
-        <AppText variant="caption" tone="neutral">
+        <AppText variant="caption" tone="neutral" style={styles.caption}>
           {caption}
         </AppText>
         <AppText variant={isUnread ? 'bodyStrong' : 'body'}>{title}</AppText>
@@ -59,6 +59,7 @@ const useStyles = createStyleHook((colors) =>
       backgroundColor: colors.surface,
     },
     text: { flex: 1, gap: 2 },
+    caption: { paddingRight: SPACING.card },
     unreadDot: {
       position: 'absolute',
       top: 18,

@@ -8,10 +8,10 @@ import { PressableScale } from '../../components/PressableScale';
 import { COLORS, type ColorScheme } from '../../theme/colors';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { RADIUS, SPACING } from '../../theme/metrics';
-import { useTheme, type AppearancePreference } from '../../theme/ThemeProvider';
+import { useTheme, type AppearanceSetting } from '../../theme/ThemeProvider';
 
 interface AppearanceOptionProps {
-  appearance: AppearancePreference;
+  appearance: AppearanceSetting;
   isSelected: boolean;
   onPress: () => void;
 }

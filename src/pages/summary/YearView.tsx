@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
-import { PeriodSwitcher } from '../../components/PeriodSwitcher';
+import { PeriodPager } from '../../components/PeriodPager';
 import { Section } from '../../components/Section';
 import { getMonth, getYear, type IsoDate, type IsoMonth } from '../../domain/dates';
 import type { PeriodSummary } from '../../domain/summary/periodSummary';
@@ -41,7 +41,7 @@ export function YearView({
 
   return (
     <>
-      <PeriodSwitcher
+      <PeriodPager
         title={t('summary.yearTitle', { year })}
         previousLabel={t('summary.previousYear')}
         nextLabel={t('summary.nextYear')}

@@ -8,7 +8,7 @@ import { RADIUS, SIZE } from '../theme/metrics';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
-interface PeriodSwitcherProps {
+interface PeriodPagerProps {
   title: string;
   previousLabel: string;
   nextLabel: string;
@@ -16,13 +16,13 @@ interface PeriodSwitcherProps {
   onShift: (offset: -1 | 1) => void;
 }
 
-export function PeriodSwitcher({
+export function PeriodPager({
   title,
   previousLabel,
   nextLabel,
   hasNext,
   onShift,
-}: PeriodSwitcherProps): ReactElement {
+}: PeriodPagerProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.switcher}>
