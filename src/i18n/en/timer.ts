@@ -90,6 +90,19 @@ export const timer = {
     note: '{{time}} Dismissed the warning and started driving: {{reasons}}',
     separator: ', ',
   },
+  reportFull: {
+    note: {
+      title: 'The report’s note is full',
+      message:
+        'The timer has not started, because the dismissed warning cannot be added to the note. Shorten the note, then start again.',
+    },
+    segments: {
+      title: 'The report has {{maxCount}} driving and rest entries',
+      message:
+        'That is the most that one report holds. Save this report with its end meter, and the timer will start a new one.',
+    },
+    open: 'Open the report',
+  },
   errors: {
     noDuration: 'The end must be after the start',
     tooLong: 'One entry can last 24 hours at most',

@@ -88,6 +88,19 @@ export const timer: Catalog<typeof english> = {
     note: '{{time}} 警告を確認のうえ運転開始（{{reasons}}）',
     separator: '、',
   },
+  reportFull: {
+    note: {
+      title: '業務記録のメモがいっぱいです',
+      message:
+        '警告を確認した記録をメモに追記できないため、タイマーを開始していません。メモを短くしてから、もう一度開始してください。',
+    },
+    segments: {
+      title: '運転・休憩が上限の{{maxCount}}件です',
+      message:
+        '終了メーターを入力してこの業務記録を保存すると、続きを新しい業務記録で計測できます。',
+    },
+    open: '業務記録を開く',
+  },
   errors: {
     noDuration: '開始より後の時刻を指定してください',
     tooLong: '1つの区間は24時間までです',

@@ -6,10 +6,16 @@ import {
   buildVehicle,
   buildWorkReport,
 } from '../../../dev/sampleData/recordBuilders';
-import { buildSegment, buildShift, getTestTime } from '../../../dev/sampleData/shiftBuilders';
+import {
+  buildReportInProgress,
+  buildSegment,
+  buildShift,
+  getTestTime,
+} from '../../../dev/sampleData/shiftBuilders';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { listReports, pressButton } from '../../../dev/testing/reportActions';
-import { MINUTE_MS } from '../../domain/dates';
+import { MINUTE_MS, toInstant } from '../../domain/dates';
+import { MAX_SEGMENT_COUNT } from '../../domain/records/schemas/workReportSchema';
 import * as heroPrompt from '../home/heroPrompt';
 
 describe('the gauge', () => {
@@ -86,6 +92,34 @@ describe('the buttons', () => {
 
     expect(screen.getByText(app.t('errors.storage'))).toBeOnTheScreen();
     expect(screen.queryByRole('progressbar')).toBeNull();
+  });
+});
+
+describe('a full report', () => {
+  it('names the note that has no room for a dismissal', async () => {
+    const note = 'a'.repeat(4000);
+    const app = await renderApp({ records: [buildVehicle(), buildReportInProgress({ note })] });
+
+    await pressButton(app, 'Start driving');
+    await pressButton(app, 'Drive anyway');
+
+    expect(screen.getByText('The report’s note is full')).toBeOnTheScreen();
+    expect(await listReports(app)).toMatchObject([{ note, segments: [] }]);
+  });
+
+  it('names the segment limit', async () => {
+    const getInstant = (index: number) => toInstant(getTestTime('04:00') + index * MINUTE_MS);
+    const segments = Array.from({ length: MAX_SEGMENT_COUNT }, (_, index) => ({
+      kind: 'rest' as const,
+      start: getInstant(index),
+      end: getInstant(index + 1),
+    }));
+    const app = await renderApp({ records: buildShift(...segments) });
+
+    await pressButton(app, 'Start driving');
+
+    expect(screen.getByText('The report has 200 driving and rest entries')).toBeOnTheScreen();
+    expect(await listReports(app)).toMatchObject([{ segments }]);
   });
 });
 

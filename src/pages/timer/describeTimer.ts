@@ -14,7 +14,7 @@ import type { Tone } from '../../theme/colors';
 
 const LEVEL_TONES = { normal: 'accent', warning: 'warning', alert: 'danger' } as const;
 
-export interface TimerDescription {
+interface TimerDescription {
   tone: Tone;
   badge: string;
   headline: string;

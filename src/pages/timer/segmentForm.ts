@@ -15,7 +15,7 @@ export interface SegmentFormValues {
   location: string;
 }
 
-export interface SegmentConstraints {
+interface SegmentConstraints {
   workDate: IsoDate;
   /** The report's other segments. */
   siblings: readonly Segment[];

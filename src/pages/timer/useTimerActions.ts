@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../../components/ConfirmProvider';
 import { toInstant } from '../../domain/dates';
 import type { DriveWarning } from '../../domain/driving/driveWarnings';
+import { MAX_SEGMENT_COUNT } from '../../domain/records/schemas/workReportSchema';
+import { InvalidRecordError } from '../../domain/records/validateRecord';
 import { useNotificationPermissions } from '../../hooks/useNotificationPermissions';
 import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
@@ -11,6 +13,7 @@ import { useFormatter } from '../../i18n/useFormatter';
 import { useAppStore } from '../../redux/hooks';
 import { selectDriveWarnings } from '../../redux/selectors/driving';
 import { startSegment, stopSegment, type ReportLocator } from '../../redux/thunks/segments';
+import { useRootNavigation } from '../../routes/useRootNavigation';
 
 /** Without `reportId`, starting a segment creates a report. */
 export type TimerTarget = Omit<ReportLocator, 'reportId'> & { reportId?: string };
@@ -25,6 +28,7 @@ export function useTimerActions(target: TimerTarget): (action: TimerAction) => v
   const { requestIfUndetermined } = useNotificationPermissions();
   const confirm = useConfirm();
   const toast = useToast();
+  const navigation = useRootNavigation();
   const store = useAppStore();
   const isBusyRef = useRef(false);
 
@@ -58,6 +62,23 @@ export function useTimerActions(target: TimerTarget): (action: TimerAction) => v
     await requestIfUndetermined();
   }
 
+  /** The timer only appends valid values, so its write is invalid only if the field is full. */
+  async function reportFailure(error: unknown, { reportId }: ReportLocator): Promise<void> {
+    const field = error instanceof InvalidRecordError ? error.field : undefined;
+    if (field !== 'note' && field !== 'segments') {
+      toast.showError(error);
+      return;
+    }
+    haptics.playResult('error');
+    const shouldOpenReport = await confirm({
+      title: t(`timer.reportFull.${field}.title`, { maxCount: MAX_SEGMENT_COUNT }),
+      message: t(`timer.reportFull.${field}.message`),
+      confirmLabel: t('timer.reportFull.open'),
+      cancelLabel: t('common.close'),
+    });
+    if (shouldOpenReport) navigation.navigate('WorkReport', { reportId });
+  }
+
   async function runAction(action: TimerAction): Promise<void> {
     if (isBusyRef.current) return;
     isBusyRef.current = true;
@@ -74,7 +95,7 @@ export function useTimerActions(target: TimerTarget): (action: TimerAction) => v
           action === 'stop' ? stopSegment(locator) : startSegment(locator, 'rest'),
         );
     } catch (error) {
-      toast.showError(error);
+      await reportFailure(error, locator);
     }
     isBusyRef.current = false;
   }
