@@ -1,6 +1,7 @@
 export const workReport = {
   save: 'Save report',
   endsTimer: 'Saving also stops the timer',
+  emptyRequiredFields: 'The law also asks for: {{fields}}',
   draftRestored: 'Restored what you were typing',
   sections: {
     earnings: 'Earnings',

@@ -4,6 +4,7 @@ import type { workReport as english } from '../en/workReport';
 export const workReport: Catalog<typeof english> = {
   save: '業務記録を保存',
   endsTimer: '保存するとタイマーも止まります',
+  emptyRequiredFields: '法令で必要な項目が未記入です：{{fields}}',
   draftRestored: '入力途中の内容を復元しました',
   sections: {
     earnings: '配達と売上',

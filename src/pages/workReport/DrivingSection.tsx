@@ -1,6 +1,5 @@
-import { useFormikContext } from 'formik';
 import Add from 'iconsax-react-nativejs/dist/esm/Add';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -16,6 +15,7 @@ import { isReportFinished } from '../../domain/workDay/workDay';
 import { useNow } from '../../hooks/useNow';
 import { useAppSelector } from '../../redux/hooks';
 import { selectWorkDate } from '../../redux/selectors/workDay';
+import type { ReportLocator } from '../../redux/thunks/segments';
 import { NotificationPermissionBanner } from '../reminders/NotificationPermissionBanner';
 import { AbandonedSegmentBanner } from '../timer/AbandonedSegmentBanner';
 import { DoubleTapGuard } from '../timer/DoubleTapGuard';
@@ -26,22 +26,23 @@ import { SegmentTimeline } from '../timer/SegmentTimeline';
 import { TimerButtons } from '../timer/TimerButtons';
 import { TimerStatus } from '../timer/TimerStatus';
 import { useTimerState } from '../timer/useTimerState';
-import type { ReportFormValues } from './reportForm';
 
-interface DrivingSectionProps {
-  reportId: string;
+/** `vehicleId` and `date` are the form's values, which apply until `record` exists. */
+interface DrivingSectionProps extends ReportLocator {
   record: StoredRecord<'work_report'> | undefined;
 }
 
-export function DrivingSection({ reportId, record }: DrivingSectionProps): ReactElement {
+/** Memoized, so that a keystroke in the form does not re-render the segments. */
+export const DrivingSection = memo(function DrivingSection({
+  record,
+  ...formLocator
+}: DrivingSectionProps): ReactElement {
   const { t } = useTranslation();
-  const { values } = useFormikContext<ReportFormValues>();
   const now = useNow();
   const { running, abandoned } = useTimerState(now);
   const [sheet, setSheet] = useState<{ segment: Segment | undefined } | null>(null);
-  const locator = record
-    ? getReportLocator(record)
-    : { reportId, vehicleId: values.vehicleId, date: values.date };
+  const locator = record ? getReportLocator(record) : formLocator;
+  const { reportId } = locator;
   const isCurrentWorkDate = useAppSelector(
     (state) => selectWorkDate(state, locator.vehicleId, now) === locator.date,
   );
@@ -103,6 +104,6 @@ export function DrivingSection({ reportId, record }: DrivingSectionProps): React
       )}
     </Section>
   );
-}
+});
 
 const styles = StyleSheet.create({ addButton: { minHeight: 52 } });

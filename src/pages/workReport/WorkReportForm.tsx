@@ -23,6 +23,7 @@ import { DetailsSection } from './DetailsSection';
 import { DrivingSection } from './DrivingSection';
 import { EarningsSection } from './EarningsSection';
 import { ExpensesSection } from './ExpensesSection';
+import { getFooterBanner } from './getFooterBanner';
 import { MeterCard } from './MeterCard';
 import { isDeepEqual, toFormValues, type ReportFormValues } from './reportForm';
 import { createReportFormSchema, type ReportInput } from './reportFormSchema';
@@ -76,7 +77,6 @@ export function WorkReportForm({ locator }: { locator: ReportLocator }): ReactEl
     initialBaseline,
     baseline,
   });
-  const isEndingTimer = running?.report.id === locator.reportId && values.endMeter.trim() !== '';
 
   async function deleteReport(): Promise<void> {
     await remove();
@@ -89,9 +89,7 @@ export function WorkReportForm({ locator }: { locator: ReportLocator }): ReactEl
       title={t('common.recordTypes.work_report')}
       subtitle={useRecordSubtitle(values)}
       submitLabel={t('workReport.save')}
-      footerBanner={
-        isEndingTimer ? { tone: 'neutral', title: t('workReport.endsTimer') } : undefined
-      }
+      footerBanner={getFooterBanner(t, values, running?.report.id === locator.reportId)}
       hasUnsavedChanges={!isDeepEqual(values, baseline)}
       onDiscard={() => void deleteDraft().catch(toast.showError)}
     >
@@ -101,7 +99,12 @@ export function WorkReportForm({ locator }: { locator: ReportLocator }): ReactEl
       <EarningsSection />
       <RouteSection />
       <ExpensesSection />
-      <DrivingSection reportId={locator.reportId} record={record} />
+      <DrivingSection
+        reportId={locator.reportId}
+        vehicleId={values.vehicleId}
+        date={values.date}
+        record={record}
+      />
       <DetailsSection />
       <WorkDateSection />
       <RecordActions record={record} onDelete={deleteReport} allowExit={form.allowExit} />

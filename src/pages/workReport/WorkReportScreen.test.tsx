@@ -104,3 +104,15 @@ describe('saving', () => {
     expect(await listReports(app)).toEqual([]);
   });
 });
+
+describe('the footer', () => {
+  it('names the empty fields that the law requires once there is an end meter', async () => {
+    await renderReport();
+    expect(screen.queryByText(/^The law also asks for/)).toBeNull();
+
+    await enterText('End meter', '52100');
+    await enterText('Start location', 'Depot');
+
+    expect(screen.getByText('The law also asks for: Main points passed, End location')).toBeOnTheScreen();
+  });
+});

@@ -13,7 +13,7 @@ import type { AppThunk, RootState } from '../../redux/store';
 import { isDeepEqual, rebaseValues, type ReportFormValues } from './reportForm';
 
 /** Typed input, kept on this phone until the form is saved or discarded. It is never synced. */
-export interface ReportDraft {
+interface ReportDraft {
   values: ReportFormValues;
   /** What the untouched form showed at the time, which tells the edited fields from the others. */
   baseline: ReportFormValues;
