@@ -13,7 +13,6 @@ export const records = {
     accident: 'Accident',
   },
   allVehicles: 'All vehicles',
-  deletedVehicle: '{{name}} (deleted)',
   serious: 'Serious',
   hasWarning: 'Flagged or not permitted',
   showToday: 'Back to today',

@@ -11,7 +11,6 @@ export const records: Catalog<typeof english> = {
   typeFilter: '記録の種類',
   types: { inspection: '点検', roll_call: '点呼', work_report: '業務', accident: '事故' },
   allVehicles: 'すべての車両',
-  deletedVehicle: '{{name}}（削除済み）',
   serious: '重大',
   hasWarning: '要注意・運行不可の記録あり',
   showToday: '今日に戻る',

@@ -35,7 +35,7 @@ export function RecordFilters({ filter, onChange }: RecordFiltersProps): ReactEl
     { vehicleId: null, label: t('records.allVehicles') },
     ...vehicles.map(({ id, data: { name, deletedAt } }) => ({
       vehicleId: id,
-      label: deletedAt ? t('records.deletedVehicle', { name }) : name,
+      label: deletedAt ? t('common.deletedVehicle', { name }) : name,
     })),
   ];
 

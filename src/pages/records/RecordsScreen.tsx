@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import Add from 'iconsax-react-nativejs/dist/esm/Add';
 import Calendar from 'iconsax-react-nativejs/dist/esm/Calendar';
 import ExportCurve from 'iconsax-react-nativejs/dist/esm/ExportCurve';
@@ -39,6 +40,7 @@ export function RecordsScreen(): ReactElement {
   const { t } = useTranslation();
   const { formatMonth, joinParts } = useFormatter();
   const navigation = useRootNavigation();
+  const isFocused = useIsFocused();
   const today = useToday();
   const [view, setView] = useState<(typeof VIEWS)[number]>('list');
   const [filter, setFilter] = useState(NO_FILTER);
@@ -54,8 +56,11 @@ export function RecordsScreen(): ReactElement {
   const hasCompletedFirstPull = useAppSelector(
     (state) => selectSyncStatus(state).hasCompletedFirstPull,
   );
-  const days = useAppSelector((state) =>
-    isCalendar ? selectRecordDaysInMonth(state, month, filter) : selectRecordDays(state, filter),
+  // A hidden screen keeps its rows, so that a save elsewhere does not lay out years of records.
+  const days = useAppSelector(
+    (state) =>
+      isCalendar ? selectRecordDaysInMonth(state, month, filter) : selectRecordDays(state, filter),
+    (previous, next) => previous === next || !isFocused,
   );
   const selectedDay = days.find(({ date }) => date === selectedDate) ?? {
     date: selectedDate,
