@@ -12,7 +12,7 @@ export interface CheckedDay {
   omissions: Omission[];
 }
 
-export interface RecordCheck {
+interface RecordCheck {
   /** One per vehicle and date that has a record and is over, newest first. */
   checkedDays: CheckedDay[];
   hasDayUnderWay: boolean;

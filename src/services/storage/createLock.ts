@@ -1,5 +1,5 @@
 /** Runs `task` after every earlier task has settled. */
-export type Lock = <Result>(task: () => Promise<Result>) => Promise<Result>;
+type Lock = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
 export function createLock(): Lock {
   let lastTask: Promise<unknown> = Promise.resolve();

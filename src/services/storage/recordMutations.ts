@@ -6,7 +6,7 @@ import type { Services } from '../Services';
 import { getSyncedMutationId, type RecordEntry } from './RecordEntry';
 import type { UserStorage } from './UserStorage';
 
-export interface MutationContext {
+interface MutationContext {
   services: Pick<Services, 'clock' | 'generateId'>;
   storage: UserStorage;
 }

@@ -11,7 +11,7 @@ import { applyProfileChanges, syncProfile } from './syncProfile';
 /** A pull follows each batch, so an interrupted upload of years of records keeps its progress. */
 const PUSH_BATCH_SIZE = 100;
 
-export interface CycleResult {
+interface CycleResult {
   /** The code of a failure that left a record or photo unsent without ending the cycle. */
   errorCode: string | null;
   needsRetry: boolean;
