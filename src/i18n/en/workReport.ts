@@ -1,7 +1,7 @@
 export const workReport = {
   save: 'Save report',
   endsTimer: 'Saving also stops the timer',
-  emptyRequiredFields: 'The law also asks for: {{fields}}',
+  emptyRequiredFields: 'The law also asks for',
   draftRestored: 'Restored what you were typing',
   sections: {
     earnings: 'Earnings',
@@ -32,7 +32,7 @@ export const workReport = {
     add: 'Add {{category}}',
     remove: 'Remove {{category}}',
   },
-  route: { showMore: '{{hiddenCount}} more' },
+  route: { name: 'Route', showMore: '{{hiddenCount}} more' },
   startedAt: 'Work started',
   endedAt: 'Work ended',
   endedAtHint: 'Filled in when you save with the end meter on the day.',

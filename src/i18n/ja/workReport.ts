@@ -4,7 +4,7 @@ import type { workReport as english } from '../en/workReport';
 export const workReport: Catalog<typeof english> = {
   save: '業務記録を保存',
   endsTimer: '保存するとタイマーも止まります',
-  emptyRequiredFields: '法令で必要な項目が未記入です：{{fields}}',
+  emptyRequiredFields: '法令で必要な項目が未記入',
   draftRestored: '入力途中の内容を復元しました',
   sections: {
     earnings: '配達と売上',
@@ -35,7 +35,7 @@ export const workReport: Catalog<typeof english> = {
     add: '{{category}}を追加',
     remove: '{{category}}を削除',
   },
-  route: { showMore: 'ほか{{hiddenCount}}件' },
+  route: { name: 'ルート', showMore: 'ほか{{hiddenCount}}件' },
   startedAt: '開始日時',
   endedAt: '終了日時',
   endedAtHint: '当日に終了メーターを保存すると自動で入ります。',

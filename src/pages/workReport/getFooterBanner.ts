@@ -1,14 +1,14 @@
 import type { TFunction } from 'i18next';
 
 import type { BannerProps } from '../../components/Banner';
-import type { RequiredField } from '../../domain/recordCheck/requiredFields';
 import type { ReportFormValues } from './reportForm';
 
-const REQUIRED_TEXT_FIELDS = [
-  'routeText',
-  'startLocation',
-  'endLocation',
-] as const satisfies RequiredField[];
+/** The typed fields that the record check requires. Most are below the form's first screenful. */
+const REQUIRED_FIELDS = [
+  { name: 'routeText', labelKey: 'workReport.route.name' },
+  { name: 'startLocation', labelKey: 'workReport.startLocation' },
+  { name: 'endLocation', labelKey: 'workReport.endLocation' },
+] as const;
 
 /** What a driver should know before saving a report that has an end meter. */
 export function getFooterBanner(
@@ -18,18 +18,13 @@ export function getFooterBanner(
 ): BannerProps | undefined {
   if (values.endMeter.trim() === '') return undefined;
   const timerNotice = isTimerRunning ? t('workReport.endsTimer') : undefined;
-  // These fields are below the first screenful, and the record check flags a report without them.
-  const emptyLabels = REQUIRED_TEXT_FIELDS.filter((field) => values[field].trim() === '').map(
-    (field) => t(`exportRecords.fields.${field}`),
-  );
-  if (emptyLabels.length === 0) {
-    return timerNotice ? { tone: 'neutral', title: timerNotice } : undefined;
-  }
+  const emptyLabels = REQUIRED_FIELDS.filter(({ name }) => values[name].trim() === '')
+    .map(({ labelKey }) => t(labelKey))
+    .join(t('recordCheck.fieldSeparator'));
+  if (!emptyLabels) return timerNotice ? { tone: 'neutral', title: timerNotice } : undefined;
   return {
     tone: 'info',
-    title: t('workReport.emptyRequiredFields', {
-      fields: emptyLabels.join(t('recordCheck.fieldSeparator')),
-    }),
-    message: timerNotice,
+    title: t('workReport.emptyRequiredFields'),
+    message: [emptyLabels, timerNotice].filter(Boolean).join('\n'),
   };
 }
