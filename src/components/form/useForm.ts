@@ -1,6 +1,6 @@
 import { setIn, useFormik, type FormikErrors, type FormikProps, type FormikValues } from 'formik';
 import type { ParseKeys, TFunction } from 'i18next';
-import { useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { ValidationError, type Schema } from 'yup';
@@ -72,6 +72,10 @@ export function useForm<Values extends FormikValues, Output>({
 
   const formik = useFormik<Values>({
     initialValues: firstValues,
+    // Formik validates asynchronously, which would render the form twice for each keystroke.
+    // It only guards the submission, and `errors` below is derived from the values.
+    validateOnChange: false,
+    validateOnBlur: false,
     validate: (values) => collectErrors(t, schema, values),
     onSubmit: async (values) => {
       isExitAllowedRef.current = true;
@@ -87,6 +91,8 @@ export function useForm<Values extends FormikValues, Output>({
     },
   });
 
+  const errors = useMemo(() => collectErrors(t, schema, formik.values), [t, schema, formik.values]);
+
   async function submit(): Promise<void> {
     if (isSubmittingRef.current) return;
     isSubmittingRef.current = true;
@@ -100,7 +106,7 @@ export function useForm<Values extends FormikValues, Output>({
   }
 
   return {
-    formik,
+    formik: { ...formik, errors, isValid: Object.keys(errors).length === 0 },
     submit,
     submitError,
     blockedSubmitCount,
