@@ -106,3 +106,12 @@ body {
 .fake-api p {
   white-space: pre-wrap;
 }
+
+/*
+ * A covered screen keeps its layout, as on a phone. Under `display: none` every row measures 0, and
+ * FlashList mounts the whole history to fill its viewport.
+ */
+#root div[style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
