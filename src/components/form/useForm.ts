@@ -1,6 +1,6 @@
 import { setIn, useFormik, type FormikErrors, type FormikProps, type FormikValues } from 'formik';
 import type { ParseKeys, TFunction } from 'i18next';
-import { useMemo, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { ValidationError, type Schema } from 'yup';
@@ -91,7 +91,7 @@ export function useForm<Values extends FormikValues, Output>({
     },
   });
 
-  const errors = useMemo(() => collectErrors(t, schema, formik.values), [t, schema, formik.values]);
+  const errors = collectErrors(t, schema, formik.values);
 
   async function submit(): Promise<void> {
     if (isSubmittingRef.current) return;
