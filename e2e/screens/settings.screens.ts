@@ -47,3 +47,32 @@ scene('vehicles, offline', async ({ startApp, capture }) => {
   await page.getByRole('dialog').waitFor();
   await capture('sign-out-dialog');
 });
+
+scene('a record that the server refused', async ({ startApp, capture }) => {
+  const phone = await startApp();
+  const { page, t } = phone;
+  await phone.failRequests('/records', 'validation_failed');
+  await page.getByRole('button', { name: t('home.steps.inspection.action') }).click();
+  await page.getByRole('button', { name: t('inspection.allOk') }).click();
+  await page.getByRole('button', { name: t('inspection.save') }).click();
+  await openSetting(phone, t('syncStatus.rejected', { count: 1 }));
+  await capture('sync-refused');
+  await page.getByRole('button', { name: t('common.needsCorrection') }).click();
+  await capture('record-refused');
+});
+
+scene('no vehicles, and feedback that failed', async ({ startApp, capture }) => {
+  const phone = await startApp({
+    records: [buildVehicle({ deletedAt: '2027-03-10T09:00:00+09:00' })],
+  });
+  const { page, t } = phone;
+  await openSetting(phone, new RegExp(`^${t('vehicles.title')}$`));
+  await capture('vehicles-empty');
+  await page.getByRole('button', { name: t('common.back') }).click();
+  await phone.failRequests('/feedback', 'network');
+  await openSetting(phone, t('settings.feedback'));
+  await page.getByRole('textbox', { name: t('feedback.text') }).fill('タイマーが止まりません');
+  await page.getByRole('button', { name: t('feedback.send'), exact: true }).click();
+  await page.getByText(t('errors.network')).waitFor();
+  await capture('feedback-failed');
+});
