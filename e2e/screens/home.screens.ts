@@ -35,6 +35,11 @@ scene('complete day', async ({ startApp, capture }) => {
   await capture('complete');
 });
 
+scene('forgotten report', async ({ startApp, capture }) => {
+  await startApp({ records: [buildVehicle(), buildRollCall({ date: '2027-03-12' })] });
+  await capture('incomplete-day');
+});
+
 scene('night shift with a wrong clock', async ({ startApp, capture }) => {
   const at = buildInstant(TEST_DATE, '22:00');
   const records = [buildVehicle(), buildInspection(), buildRollCall({ at, fatigue: 4 })];

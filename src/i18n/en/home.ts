@@ -50,6 +50,7 @@ export const home = {
     action: 'Set up a vehicle',
   },
   firstPull: { failed: 'Could not load your records' },
+  incompleteDay: { title: '{{date}} is not complete', message: 'Fill it in while you remember' },
   nightShift: {
     title: 'Showing the shift of {{date}}',
     message: 'That shift is not closed yet. These are not today’s records.',

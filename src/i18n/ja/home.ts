@@ -53,6 +53,7 @@ export const home: Catalog<typeof english> = {
   noDetector: '検知器なし',
   setup: { caption: 'はじめに', prompt: '車両を登録して記録を開始', action: '車両を登録' },
   firstPull: { failed: '記録を読み込めませんでした' },
+  incompleteDay: { title: '{{date}}の記録が未完了です', message: '忘れないうちに入力しましょう' },
   nightShift: {
     title: '{{date}}の業務を表示しています',
     message: 'この日の業務がまだ終了していません。今日の記録ではありません。',

@@ -16,6 +16,7 @@ import { ClockBanner } from '../syncStatus/ClockBanner';
 import { SyncStatusRow } from '../syncStatus/SyncStatusRow';
 import { useTimerState } from '../timer/useTimerState';
 import { DayContent } from './DayContent';
+import { IncompleteDayRow } from './IncompleteDayRow';
 import { NightShiftBanner } from './NightShiftBanner';
 import { NoVehicleContent } from './NoVehicleContent';
 import { Shortcuts } from './Shortcuts';
@@ -40,6 +41,7 @@ export function HomeScreen(): ReactElement {
   const greeting = t(`home.greetings.${getPartOfDay(getJapanTime(now))}`);
   const deadlines = (
     <>
+      {day && <IncompleteDayRow currentDay={day} now={now} />}
       <AccidentDeadlines />
       <ExpiryWarnings />
     </>
