@@ -28,6 +28,7 @@ export function TextField({
   accessory,
   formatOnBlur,
   onChangeText,
+  selectTextOnFocus,
   style,
   ...inputProps
 }: TextFieldProps): ReactElement {
@@ -35,10 +36,11 @@ export function TextField({
   const { colors, scheme } = useTheme();
   const [{ value }, , { setValue, setTouched }] = useField<string>(name);
   const error = useFieldError(name);
-  const [isFocused, setIsFocused] = useState(false);
+  const [textAtFocus, setTextAtFocus] = useState<string | null>(null);
+  const isFocused = textAtFocus !== null;
 
   function handleBlur(): void {
-    setIsFocused(false);
+    setTextAtFocus(null);
     // An empty field gets its error on submit, so that moving through a form raises no alarms.
     if (value.trim() !== '') void setTouched(true, false);
     if (formatOnBlur) void setValue(formatOnBlur(value));
@@ -68,7 +70,9 @@ export function TextField({
             void setValue(text);
             onChangeText?.(text);
           }}
-          onFocus={() => setIsFocused(true)}
+          onFocus={() => setTextAtFocus(value)}
+          // The selection is made after a delay, so in an empty field it could catch typed digits.
+          selectTextOnFocus={selectTextOnFocus && (textAtFocus ?? value) !== ''}
           onBlur={handleBlur}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.accent}

@@ -89,3 +89,11 @@ it('shows the day of the vehicle that is chosen on Home', async () => {
 
   expect(getButton(/^Inspection, Not recorded/)).toBeOnTheScreen();
 });
+
+it('does not select the digits that are being typed into an empty number field', async () => {
+  const { user } = await renderApp({ records: [] });
+
+  await user.type(screen.getByLabelText('Odometer now'), '52', { skipBlur: true });
+
+  expect(screen.getByLabelText('Odometer now')).toHaveProp('selectTextOnFocus', false);
+});
