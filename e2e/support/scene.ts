@@ -50,8 +50,6 @@ async function saveScreenshot(page: Page, filePath: string): Promise<void> {
 
 async function listSeriousViolations(page: Page): Promise<Violation[]> {
   const { violations } = await new AxeBuilder({ page })
-    // A toast fades in and out, and axe would measure its contrast halfway through.
-    .exclude('[data-testid=toastAnimatedContainer]')
     .options({ resultTypes: ['violations'] })
     // The app has no frames, and the default mode opens a second page for each scan.
     .setLegacyMode()
